@@ -15,6 +15,9 @@ export const JUDGE_TURN_LENGTH: LengthLimit = { min: 1, max: 2000 };
 export const VERDICT_LENGTH: LengthLimit = { min: 1, max: 4000 };
 export const FEEDBACK_LENGTH: LengthLimit = { min: 1, max: 400 };
 
+/** Room for a verdict together with its scores and four lines of feedback. */
+export const REPORT_ANSWER_LENGTH: LengthLimit = { min: 0, max: 6000 };
+
 export const MAX_USER_TURNS = 6;
 export const MAX_CRITERION_SCORE = 25;
 

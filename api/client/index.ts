@@ -1,0 +1,2 @@
+export { createJudgeClient } from './JudgeClient';
+export { createReportClient } from './ReportClient';

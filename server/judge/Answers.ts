@@ -1,0 +1,107 @@
+/** Reads a judge's statement or verdict out of a model's output, as models really write them. */
+
+import { scoresSchema } from '@api/contract';
+import { FEEDBACK_LENGTH, JUDGE_TURN_LENGTH, VERDICT_LENGTH } from '@core/court/Limits';
+import {
+  CRITERIA,
+  type Criterion,
+  type Feedback,
+  type Scores,
+  type TurnResponse,
+  type VerdictResponse,
+} from '@core/models/Court';
+
+import { type JsonBlock, parseLoosely, presentable, splitOutput, wordsIn } from './ModelOutput';
+
+const CRITERION_KEYS: Record<Criterion, RegExp> = {
+  facts: /^facts?$/i,
+  law: /^law$/i,
+  precedent: /^precedents?(?:[ _-]?use)?$/i,
+  persuasion: /^persuasi(?:on|veness)$/i,
+};
+
+/** The verdict's string up to the next known key, for JSON broken by quotation marks inside it. */
+const VERDICT_STRING = /"verdict"\s*:\s*"([^]*?)"\s*(?:,?\s*"(?:scores|feedback)"\s*:|\}\s*$)/i;
+const UNESCAPED_QUOTE = /(?<!\\)"/g;
+const JSON_KEY = /"[\w ]+"\s*:/;
+
+function field(value: unknown, key: RegExp): unknown {
+  if (typeof value !== 'object' || value === null) return undefined;
+  return Object.entries(value).find(([name]) => key.test(name))?.[1];
+}
+
+/** Steps inside an envelope such as `{"result": {…}}`. */
+function unwrap(value: unknown): unknown {
+  const children: unknown[] = typeof value === 'object' && value ? Object.values(value) : [];
+  return children.find((child) => field(child, /^verdict$/i) !== undefined) ?? value;
+}
+
+function scoreEntry(answer: unknown, criterion: Criterion): unknown {
+  return field(field(answer, /^scores?$/i) ?? answer, CRITERION_KEYS[criterion]);
+}
+
+/** 20, "20", "20/25" and {"score": 20} all say twenty. Anything else is left to be refused. */
+function readScore(entry: unknown): unknown {
+  const score = field(entry, /^score$/i) ?? entry;
+  const isNumeral = typeof score === 'string' && /^\d+(?:\s*\/\s*25)?점?$/.test(score.trim());
+  return isNumeral ? parseInt(score, 10) : score;
+}
+
+function readScores({ source, value }: JsonBlock): Scores | null {
+  // Output that was cut off at `"persuasion": 2` may have been about to say 22.
+  if (/:\s*"?\d+\.?\s*$/.test(source)) return null;
+  const entries = CRITERIA.map((name) => [name, readScore(scoreEntry(unwrap(value), name))]);
+  return scoresSchema.safeParse(Object.fromEntries(entries)).data ?? null;
+}
+
+function readFeedback({ value }: JsonBlock): Feedback | undefined {
+  const answer = unwrap(value);
+  const lines = CRITERIA.map((name) => {
+    const line =
+      field(field(answer, /^feedback$/i), CRITERION_KEYS[name]) ??
+      field(scoreEntry(answer, name), /^(?:feedback|comment)$/i);
+    return [name, presentable(wordsIn(line), FEEDBACK_LENGTH)];
+  }).filter(([, line]) => line !== '');
+  return lines.length > 0 ? Object.fromEntries(lines) : undefined;
+}
+
+/** Judges quote the parties, and general repair often ends the string at the first such mark. */
+function escapeQuotesInVerdict(block: JsonBlock): JsonBlock {
+  const text = VERDICT_STRING.exec(block.source)?.[1];
+  if (!text || JSON_KEY.test(text)) return block;
+  const source = block.source.replace(text, () => text.replace(UNESCAPED_QUOTE, '\\"'));
+  return source === block.source ? block : { source, value: parseLoosely(source) };
+}
+
+function verdictIn({ source, value }: JsonBlock): string {
+  const salvaged = (): unknown => parseLoosely(`"${VERDICT_STRING.exec(source)?.[1] ?? ''}"`);
+  return presentable(wordsIn(field(unwrap(value), /^verdict$/i) ?? salvaged()), VERDICT_LENGTH);
+}
+
+/** Null if the output holds no prose for the learner. */
+export function readVerdict(output: string): VerdictResponse | null {
+  const split = splitOutput(output);
+  const blocks = split.blocks.map(escapeQuotesInVerdict);
+  // Beside a verdict field, prose is only chatter or untagged reasoning.
+  const verdict =
+    blocks.map(verdictIn).findLast(Boolean) ?? presentable(split.prose, VERDICT_LENGTH);
+  if (!verdict) return null;
+
+  // Two differing sets are a draft and its correction, or one quoted from a brief: no telling which.
+  const scored = blocks.filter(({ value }) => scoreEntry(unwrap(value), 'facts') !== undefined);
+  const sets = scored.map(readScores);
+  const isAgreed = new Set(sets.map((set) => JSON.stringify(set))).size === 1;
+  return {
+    verdict,
+    scores: (isAgreed && sets[0]) || null,
+    feedback: blocks.map(readFeedback).findLast(Boolean),
+  };
+}
+
+/** Null if the output holds no prose for the learner. */
+export function readStatement(output: string): TurnResponse | null {
+  const { blocks, prose } = splitOutput(output);
+  const wrapped = field(blocks.at(-1)?.value, /^(?:text|statement|response|reply|message)$/i);
+  const text = presentable(wordsIn(wrapped) || prose, JUDGE_TURN_LENGTH);
+  return text ? { text } : null;
+}

@@ -1,0 +1,87 @@
+/** Takes apart what a model wrote: its private reasoning, its JSON and its prose. */
+
+import { jsonrepair } from 'jsonrepair';
+
+import type { LengthLimit } from '@core/court/Limits';
+import { cleanText } from '@core/text';
+
+export interface JsonBlock {
+  source: string;
+  /** Undefined if the source is beyond repair. */
+  value: unknown;
+}
+
+export interface ModelOutput {
+  blocks: JsonBlock[];
+  /** What was written outside the blocks. */
+  prose: string;
+}
+
+const TAG = '(?:think|thinking|thought|reasoning|analysis|scratchpad)';
+const REASONING_START = `(?:<${TAG}>|\\[THINK\\]|<\\|channel\\|?>(?:analysis|thought))`;
+const REASONING_END = `(?:</${TAG}>|\\[/THINK\\]|<\\|channel\\|>final<\\|message\\|>|<channel\\|>)`;
+
+/** Reasoning that runs out of tokens is never closed. */
+const REASONING = new RegExp(`${REASONING_START}[^]*?(?:${REASONING_END}|$)`, 'gi');
+/** Some chat templates open the reasoning themselves, so that only its end is in the output. */
+const UNOPENED_REASONING = new RegExp(`^[^]*${REASONING_END}`, 'i');
+
+/** Code fences, control tokens, answer tags, and the Markdown that the app would show as typed. */
+const MARKUP = /```[a-z]*|<\|[a-z_]+\|>|<\/?(?:answer|response|verdict)>|\*\*|^#{1,6} +/gim;
+
+/** A brace that opens an object, or a key that lost its brace, as opposed to either in a sentence. */
+const JSON_START =
+  /\{(?=\s*(?:\\?["'“‘]|\/[/*]|[\p{L}_]+\s*:|$))|"(?:verdict|scores|feedback)"\s*:/iu;
+const STRING_OR_BRACE = /"(?:[^"\\]|\\[^])*"?|[{}]/g;
+const LINE_OF_JSON_PUNCTUATION = /^[ \t]*[[\]{},][[\]{}, \t]*$/gm;
+
+/** Where the object that opens `text` closes, or the end of the text if it never does. */
+function endOfObject(text: string): number {
+  let depth = 0;
+  for (const { 0: token, index } of text.matchAll(STRING_OR_BRACE)) {
+    if (token === '{') depth += 1;
+    if (token === '}') depth -= 1;
+    if (depth === 0) return index + 1;
+  }
+  return text.length;
+}
+
+export function parseLoosely(source: string): unknown {
+  try {
+    return JSON.parse(jsonrepair(source));
+  } catch {
+    return undefined;
+  }
+}
+
+export function splitOutput(output: string): ModelOutput {
+  let rest = output.replace(REASONING, '').replace(UNOPENED_REASONING, '').replace(MARKUP, '');
+  const blocks: JsonBlock[] = [];
+  let prose = '';
+  for (let start = rest.search(JSON_START); start >= 0; start = rest.search(JSON_START)) {
+    prose += rest.slice(0, start);
+    const opened = rest[start] === '{' ? rest.slice(start) : `{${rest.slice(start)}`;
+    const source = opened.slice(0, endOfObject(opened));
+    blocks.push({ source, value: parseLoosely(source) });
+    rest = opened.slice(source.length);
+  }
+  return { blocks, prose: (prose + rest).replace(LINE_OF_JSON_PUNCTUATION, '') };
+}
+
+/** Every string in a JSON value, as paragraphs. */
+export function wordsIn(value: unknown): string {
+  if (typeof value === 'string') return value;
+  if (typeof value !== 'object' || value === null) return '';
+  return Object.entries(value)
+    .filter(([key]) => !/^(?:think|thought|scratchpad|internal|speaker|role)/i.test(key))
+    .map(([, child]) => wordsIn(child))
+    .join('\n\n');
+}
+
+/** Text fit for the learner: free of JSON and within the limit. Empty if no word is left. */
+export function presentable(text: string, { max }: LengthLimit): string {
+  const prose = cleanText(splitOutput(text).prose).replace(/\n\s*\n/g, '\n\n');
+  if (!/\p{L}/u.test(prose)) return '';
+  const characters = Array.from(prose);
+  return characters.length <= max ? prose : `${characters.slice(0, max - 1).join('')}…`;
+}

@@ -1,0 +1,110 @@
+/** Builds the judge's prompts from a case file and what the learner has argued. */
+
+import { MAX_CRITERION_SCORE, MAX_USER_TURNS } from '@core/court/Limits';
+import { CRITERIA, type HearingRequest } from '@core/models/Court';
+import type { Language } from '@core/models/Text';
+
+import type { CaseFile } from './CaseFiles';
+import type { Prompt } from './ChatModel';
+import {
+  CONDUCT,
+  LANGUAGE_RULES,
+  PROCEDURE,
+  RUBRIC,
+  SEATS,
+  STANDARDS,
+  TURN_TASKS,
+  VERDICT_TASK,
+} from './Instructions';
+
+export interface Hearing {
+  file: CaseFile;
+  request: HearingRequest;
+  language: Language;
+}
+
+type JsonSchema = Record<string, unknown>;
+
+function objectOf(properties: Record<string, JsonSchema>): JsonSchema {
+  const required = Object.keys(properties);
+  return { type: 'object', properties, required, additionalProperties: false };
+}
+
+function perCriterion(value: JsonSchema): JsonSchema {
+  return objectOf(Object.fromEntries(CRITERIA.map((criterion) => [criterion, value])));
+}
+
+const VERDICT_SCHEMA = objectOf({
+  verdict: { type: 'string' },
+  scores: perCriterion({ type: 'integer', minimum: 0, maximum: MAX_CRITERION_SCORE }),
+  feedback: perCriterion({ type: 'string' }),
+});
+
+/** How a tag or a chat template's control token begins: `</record>`, `<|im_end|>`, `[/INST]`. */
+const MARKUP_OPENING = /<|\[(?=\/?[A-Z_]+\])/g;
+
+/** JSON in which nothing that the caller wrote can end the quotation or start a new message. */
+function quoteRecord({ briefTitle, briefBody, turns }: HearingRequest): string {
+  const record = JSON.stringify({
+    brief: { title: briefTitle, body: briefBody },
+    transcript: turns.map(({ speaker, text }) => ({
+      speaker: speaker === 'user' ? 'learner' : 'judge',
+      text,
+    })),
+  }).replace(MARKUP_OPENING, (mark) => `\\u00${mark.charCodeAt(0).toString(16)}`);
+  return `<record>\n${record}\n</record>`;
+}
+
+function describeCase({
+  file: { trial, precedents },
+  request: { role },
+  language,
+}: Hearing): string {
+  const opponent = role === 'defense' ? 'prosecution' : 'defense';
+  const seats = SEATS[trial.kind];
+  const rulings = precedents.map(
+    ({ caseNumber, court, decidedOn, holding }) =>
+      `- ${caseNumber} (${court[language]}, ${decidedOn}): ${holding[language]}`
+  );
+  return `# Procedure
+${STANDARDS[trial.kind]}
+${PROCEDURE}
+
+# The question
+${trial.question[language]}
+
+# Fact sheet
+${trial.facts[language]}
+
+# The only rulings you may cite
+${rulings.join('\n')}
+
+# Seats
+The learner appears as ${seats[role]}: ${trial.parties[role][language]}
+The other side is ${seats[opponent]}: ${trial.parties[opponent][language]}
+
+# What the other side argues
+${trial.opposingSummary[role][language]}
+
+# Issues that a strong argument must meet
+${trial.issues[role].map((issue) => `- ${issue[language]}`).join('\n')}`;
+}
+
+// The task follows the record, so that the last words the model reads are ours.
+function buildPrompt(hearing: Hearing, task: string, ...extraSections: string[]): Prompt {
+  const languageRule = LANGUAGE_RULES[hearing.language];
+  return {
+    system: [CONDUCT, describeCase(hearing), ...extraSections, languageRule].join('\n\n'),
+    user: [quoteRecord(hearing.request), task, languageRule].join('\n\n'),
+  };
+}
+
+export function buildTurnPrompt(hearing: Hearing): Prompt {
+  const replies = hearing.request.turns.filter(({ speaker }) => speaker === 'user').length;
+  if (replies === 0) return buildPrompt(hearing, TURN_TASKS.opening);
+  return buildPrompt(hearing, TURN_TASKS[replies < MAX_USER_TURNS ? 'questioning' : 'closing']);
+}
+
+export function buildVerdictPrompt(hearing: Hearing): Prompt {
+  return { ...buildPrompt(hearing, VERDICT_TASK, RUBRIC), answerSchema: VERDICT_SCHEMA };
+}

@@ -1,0 +1,58 @@
+/** Each Seoul day's judge calls: the budget that all instances share, and what went wrong. */
+
+import { sql } from 'kysely';
+
+import type { Database } from '@server/Database';
+
+export interface DailyUsage {
+  day: string;
+  calls: number;
+  failures: number;
+  malformed: number;
+}
+
+const TODAY = sql<string>`(now() at time zone 'Asia/Seoul')::date`;
+
+// pg would turn a bare date into a Date at midnight in the process's own time zone.
+const DAY_AS_TEXT = sql<string>`to_char(day, 'YYYY-MM-DD')`.as('day');
+
+/**
+ * Takes one call from today's budget, and returns the day it was charged to, or null if the budget
+ * is spent. Checking and counting are one statement, so that instances cannot race past the limit.
+ */
+export async function reserveCall(db: Database, budget: number): Promise<string | null> {
+  const row = await db
+    .insertInto('judge_usage')
+    .values({ day: TODAY, calls: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .column('day')
+        .doUpdateSet((eb) => ({ calls: eb('judge_usage.calls', '+', 1) }))
+        .where('judge_usage.calls', '<', budget)
+    )
+    .returning(DAY_AS_TEXT)
+    .executeTakeFirst();
+  return row?.day ?? null;
+}
+
+export async function countMishap(
+  db: Database,
+  day: string,
+  column: 'failures' | 'malformed'
+): Promise<void> {
+  await db
+    .updateTable('judge_usage')
+    .set(column, (eb) => eb(column, '+', 1))
+    .where('day', '=', day)
+    .execute();
+}
+
+/** The latest days on which the judge was called, newest first. */
+export function listUsage(db: Database, limit: number): Promise<DailyUsage[]> {
+  return db
+    .selectFrom('judge_usage')
+    .select([DAY_AS_TEXT, 'calls', 'failures', 'malformed'])
+    .orderBy('day', 'desc')
+    .limit(limit)
+    .execute();
+}

@@ -1,0 +1,7 @@
+export {
+  findReport,
+  listReports,
+  resolveReport,
+  type StoredReport,
+  storeReport,
+} from './ReportStore';

@@ -1,0 +1,4 @@
+export { healthRoutes } from './HealthRoutes';
+export { hearingRoutes } from './HearingRoutes';
+export { BODY_LIMIT_BYTES, handleRefusals } from './Refusals';
+export { reportRoutes } from './ReportRoutes';

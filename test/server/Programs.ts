@@ -1,0 +1,42 @@
+/** Runs the project's TypeScript programs as processes of their own. */
+
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+export interface Program {
+  process: ChildProcess;
+  finished: Promise<{ exitCode: number | null; stdout: string; stderr: string }>;
+  /** The first loopback address that the program prints. */
+  address(): Promise<string>;
+}
+
+const ROOT = join(__dirname, '../..');
+const ADDRESS = /http:\/\/127\.0\.0\.1:\d+(?=\D)/;
+
+/** The program sees only the variables given, so a developer's own model is never called. */
+export function startProgram(
+  path: string,
+  env: Record<string, string>,
+  args: string[] = []
+): Program {
+  const child = spawn(process.execPath, ['--import', 'tsx', path, ...args], {
+    cwd: ROOT,
+    env: { NODE_ENV: 'production', ...env },
+  });
+  let stdout = '';
+  let stderr = '';
+  child.stdout.setEncoding('utf8').on('data', (chunk: string) => (stdout += chunk));
+  child.stderr.setEncoding('utf8').on('data', (chunk: string) => (stderr += chunk));
+  const finished = once(child, 'close').then(([exitCode]) => ({ exitCode, stdout, stderr }));
+
+  async function address(): Promise<string> {
+    const found = ADDRESS.exec(stdout)?.[0];
+    if (found) return found;
+    const next = await Promise.race([once(child.stdout, 'data'), finished]);
+    if ('exitCode' in next) throw new Error(`${path} ended before it listened: ${stderr}`);
+    return address();
+  }
+
+  return { process: child, finished, address };
+}
