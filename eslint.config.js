@@ -1,0 +1,91 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier');
+const globals = require('globals');
+
+const TESTS = ['**/__tests__/**', 'test/**'];
+const LOOK = ['src/core', 'src/i18n', 'src/styles'];
+const DATA = ['src/core', 'src/content', 'src/services'];
+
+/** What each shipped part may import, besides itself and packages. */
+const LAYERS = {
+  'src/core': [],
+  'src/styles': [],
+  'src/i18n': ['src/core'],
+  'src/content': ['src/core', 'assets'],
+  'src/services': ['src/core'],
+  'src/state': DATA,
+  'src/components': LOOK,
+  'src/screens': ['src/components', ...LOOK],
+  'src/navigation': ['src'],
+  api: ['src/core', 'src/services/JudgeService.ts', 'src/services/ReportSender.ts'],
+  server: ['api/contract', 'src/core', 'src/content'],
+  'App.tsx': ['src'],
+  'index.ts': ['App.tsx', 'api/client', 'src/state'],
+};
+
+const zones = [
+  ...Object.entries(LAYERS).map(([target, allowed]) => ({
+    target,
+    from: '.',
+    except: [target, 'node_modules', ...allowed],
+    message: 'See the layers in docs/architecture.md.',
+  })),
+  {
+    target: ['api', 'server'],
+    from: ['src/**/deadlines/**', 'src/**/Deadline*'],
+    message: 'Deadline matters never leave the device.',
+  },
+];
+
+const NETWORK = 'The network is reached only through the services handed to App.';
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'coverage', 'test-results']),
+  expo,
+  prettier,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^\\.\\./(?!(\\.\\./)*App$)', message: 'Use an alias across folders.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['src/**', 'App.tsx'],
+    ignores: [...TESTS, 'src/styles/theme.ts'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({ name, message: NETWORK })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'ImportDeclaration[source.value="axios"]', message: NETWORK },
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]',
+          message: 'Take colours from the theme.',
+        },
+      ],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+]);
