@@ -1,0 +1,1 @@
+export { countEndingView, isEndingAdDue, isWaitAdDue, NO_ADS_YET, stampShown } from './Pacing';

@@ -1,0 +1,1 @@
+export { createTermFinder, type Passage, type TermFinder } from './TermFinder';

@@ -1,0 +1,14 @@
+/** A legal term and its plain explanation. */
+
+import type { Language, LocalizedText } from './Text';
+
+export interface Term {
+  id: string;
+  name: LocalizedText;
+  /** Two plain sentences. */
+  meaning: LocalizedText;
+  /** The wordings that are marked in a text, where they are not just the name. */
+  forms?: Partial<Record<Language, string[]>>;
+  /** Longer wordings that hold a form but mean something else. */
+  lookalikes?: Partial<Record<Language, string[]>>;
+}
