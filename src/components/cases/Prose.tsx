@@ -1,0 +1,85 @@
+/** Story text in which a legal term can be tapped for its meaning. */
+
+import { createContext, use, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Button, Dialog, keyboardPress, type AppTextProps } from '@components/common';
+import type { Passage, TermFinder } from '@core/glossary';
+import type { StatuteRef } from '@core/models/Case';
+import type { Term } from '@core/models/Glossary';
+import { useWords } from '@i18n/useWords';
+import { colors } from '@styles/theme';
+
+export interface Reference {
+  findTerms: TermFinder;
+  cite: (statute: StatuteRef) => string;
+}
+
+/** Bundled content in the current language, handed down by the wrapper that loads a story. */
+export const ReferenceContext = createContext<Reference | null>(null);
+
+export function useReference(): Reference {
+  const reference = use(ReferenceContext);
+  if (!reference) throw new Error('Story text needs a ReferenceContext above it.');
+  return reference;
+}
+
+function TermDialog({ term, onClose }: { term: Term; onClose: () => void }): ReactElement {
+  const { t, language } = useWords();
+  const other = language === 'ko' ? 'en' : 'ko';
+  return (
+    <Dialog
+      title={`${term.name[language]} (${term.name[other]})`}
+      onClose={onClose}
+      testID="term-dialog"
+    >
+      <AppText>{term.meaning[language]}</AppText>
+      <Button variant="secondary" label={t('common.close')} onPress={onClose} testID="term-close" />
+    </Dialog>
+  );
+}
+
+export interface ProseProps extends Pick<AppTextProps, 'size' | 'testID'> {
+  text: string;
+  /** Text just above this one, whose terms have been marked there. */
+  after?: string;
+}
+
+export function Prose({ text, after = '', size = 'story', testID }: ProseProps): ReactElement {
+  const [opened, setOpened] = useState<Term | null>(null);
+  const passages = useReference().findTerms(text, after);
+
+  const draw = ({ text: words, term }: Passage, index: number): ReactElement | string => {
+    if (!term) return words;
+    const open = (): void => setOpened(term);
+    // A link, since a button cannot flow inside a line or keep a Korean particle beside it.
+    return (
+      <AppText
+        key={index}
+        role="link"
+        size={size}
+        bold
+        color={colors.navy}
+        style={styles.term}
+        onPress={open}
+        testID="term"
+        {...keyboardPress('link', open)}
+      >
+        {words}
+      </AppText>
+    );
+  };
+
+  return (
+    <>
+      <AppText size={size} testID={testID}>
+        {passages.map(draw)}
+      </AppText>
+      {opened && <TermDialog term={opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  term: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+});

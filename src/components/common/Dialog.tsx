@@ -1,0 +1,98 @@
+/** A question or an explanation over the screen. React Native's Alert does nothing on the web. */
+
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useWords } from '@i18n/useWords';
+import { colors, spacing } from '@styles/theme';
+
+import { AppText, Heading } from './AppText';
+import { Button } from './Button';
+import { keyboardScroll } from './KeyboardPress';
+import { Stack, surfaces } from './Layout';
+
+export interface DialogProps {
+  title: string;
+  /** Also called for Escape, Android's back and a tap outside. */
+  onClose: () => void;
+  children: ReactNode;
+  testID?: string;
+}
+
+/** Shown for as long as it is rendered. */
+export function Dialog({ title, onClose, children, testID }: DialogProps): ReactElement {
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <SafeAreaView style={styles.scrim}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <ScrollView
+          style={[surfaces.card, styles.sheet]}
+          contentContainerStyle={styles.content}
+          {...keyboardScroll}
+          testID={testID}
+        >
+          <Heading size="title">{title}</Heading>
+          {children}
+        </ScrollView>
+      </SafeAreaView>
+    </Modal>
+  );
+}
+
+export interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive = false,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useWords();
+  return (
+    <Dialog title={title} onClose={onCancel} testID="confirm-dialog">
+      <AppText color={colors.textMuted}>{message}</AppText>
+      <Stack gap="sm">
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={onCancel}
+          testID="confirm-no"
+        />
+        <Button
+          variant={destructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={onConfirm}
+          testID="confirm-yes"
+        />
+      </Stack>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.lg,
+  },
+  sheet: { flexGrow: 0, maxWidth: 420, width: '100%' },
+  content: { gap: spacing.md, padding: spacing.xl },
+});

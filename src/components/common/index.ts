@@ -1,0 +1,18 @@
+export { AppText, Heading, type AppTextProps } from './AppText';
+export { Badge } from './Badge';
+export { Banner } from './Banner';
+export { Button } from './Button';
+export { CrashGuard } from './CrashGuard';
+export { ConfirmDialog, Dialog } from './Dialog';
+export { Icon, type IconName } from './Icon';
+export { keyboardPress } from './KeyboardPress';
+export { LanguageOptions } from './LanguageOptions';
+export { Card, Row, Stack, surfaces } from './Layout';
+export { PhoneLink, SiteLink, TextButton } from './Links';
+export { Options } from './Options';
+export { LEGAL_AID, Referral } from './Referral';
+export { bodyColumn, Screen, ScrollBody } from './Screen';
+export { EmptyState, Waiting } from './States';
+export { Tappable } from './Tappable';
+export { Field, fieldStyles, TextField } from './TextField';
+export { useBelowFold } from './useBelowFold';

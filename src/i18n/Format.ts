@@ -1,0 +1,29 @@
+/** Numbers, money and dates as each language writes them. */
+
+import type { Language } from '@core/models/Text';
+
+const NUMBER = new Intl.NumberFormat('en');
+const DATE_LOCALES = { ko: 'ko-KR', en: 'en-GB' } as const;
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+export function formatNumber(value: number): string {
+  return NUMBER.format(value);
+}
+
+export function formatWon(amount: number): string {
+  return `₩${formatNumber(amount)}`;
+}
+
+/** Writes a calendar date (`YYYY-MM-DD`) as the same day in every time zone. */
+export function formatDate(
+  date: string,
+  language: Language,
+  parts: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'long', day: 'numeric' }
+): string {
+  const key = JSON.stringify([language, parts]);
+  const format =
+    dateFormats.get(key) ??
+    new Intl.DateTimeFormat(DATE_LOCALES[language], { ...parts, timeZone: 'UTC' });
+  dateFormats.set(key, format);
+  return format.format(new Date(`${date}T00:00:00Z`));
+}

@@ -1,0 +1,41 @@
+export const caseFile = {
+  title: 'Case file',
+  open: 'Open the case file',
+  openFor: 'Case file: {{title}}',
+  tabs: { map: 'Map', endings: 'Endings', rulings: 'Rulings', checklist: 'Checklist' },
+  map: {
+    summary: '{{seen}} of {{total}} scenes seen · tap one to replay from there',
+    unseen: 'Not seen yet',
+    latest: 'Latest path',
+    ending: 'Ending',
+    leadsTo: 'Leads to: {{titles}}',
+    pathLostTitle: 'This path has changed',
+    pathLost:
+      'This case has been revised, and the path you took to this scene no longer exists. Play on from an earlier scene to reach it again.',
+  },
+  endings: {
+    unfound: 'Not found yet',
+    open: 'Read it again',
+    pick: 'Compare',
+    pickTwo: 'Pick two endings to compare them side by side.',
+    findTwo: 'Find a second ending to compare the two.',
+    compare: 'Two endings, side by side',
+    outcome: 'Outcome',
+    kept: 'Money kept',
+    parted: 'Where the two runs parted',
+    notComparable: 'This case has been revised, so reach this ending again to compare it.',
+  },
+  rulings: {
+    count: '{{found}} of {{total}} rulings collected',
+    emptyTitle: 'No rulings yet',
+    emptyBody: 'Each ending you find adds its Supreme Court rulings here.',
+  },
+  checklist: {
+    title: 'If it happens to you',
+    notice: 'General information on Korean law as of {{date}}. It is not legal advice.',
+    share: 'Share the checklist',
+    copy: 'Copy the checklist',
+    copied: 'Copied. Paste it wherever you keep notes.',
+    failed: 'The checklist could not be passed on. You can select its text and copy that.',
+  },
+};

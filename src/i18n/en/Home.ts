@@ -1,0 +1,20 @@
+export const home = {
+  tagline: 'One dispute.\nFour choices.',
+  question: 'Which ending is yours?',
+  disclaimer: {
+    title: 'Before you begin',
+    fiction: 'Every case and character is fictional. The Supreme Court rulings are real.',
+    drafted: 'The text and artwork are AI-drafted, and no lawyer has reviewed them.',
+    advice: 'This app is for learning. It is not legal advice on any real matter.',
+    accept: 'I understand',
+  },
+  continue: 'Continue',
+  cases: 'Cases',
+  caseCount_one: '{{count}} case',
+  caseCount_other: '{{count}} cases',
+  court: 'Mock Court',
+  courtHint: 'Argue before an AI judge',
+  deadlines: 'Deadline Tool',
+  deadlinesHint: 'Count the days on a paper you received',
+  footer: 'Fictional cases. Not legal advice.',
+};

@@ -1,0 +1,2 @@
+export const CourtSetup = (): null => null;
+export const CourtBackground = (): null => null;

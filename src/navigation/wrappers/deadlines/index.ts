@@ -1,0 +1,2 @@
+export const DeadlineList = (): null => null;
+export const NearestDeadline = (): null => null;

@@ -1,0 +1,91 @@
+/** One scene of a run: the meters, what just happened, the scene, its exhibit and four choices. */
+
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { Arrival } from '@components/cases/Arrival';
+import { ChoiceList } from '@components/cases/ChoiceList';
+import { ChoiceResult } from '@components/cases/ChoiceResult';
+import { ExhibitView } from '@components/cases/ExhibitView';
+import { MeterBar } from '@components/cases/MeterBar';
+import { dayPhrase } from '@components/cases/Phrases';
+import { Prose } from '@components/cases/Prose';
+import { Badge, Banner, ConfirmDialog, Heading, Screen, ScrollBody } from '@components/common';
+import type { Trail } from '@core/cases';
+import type { Story } from '@core/models/Case';
+import type { PathStep } from '@core/models/Run';
+import { useWords } from '@i18n/useWords';
+
+export interface CasePlayScreenProps {
+  story: Story;
+  trail: Trail;
+  /** The case has changed since the run was saved. */
+  revised: boolean;
+  onChoose: (step: PathStep) => void;
+  onRestart: () => void;
+  onBack: () => void;
+}
+
+export function CasePlayScreen({
+  story,
+  trail,
+  revised,
+  onChoose,
+  onRestart,
+  onBack,
+}: CasePlayScreenProps): ReactElement {
+  const words = useWords();
+  const { t, language } = words;
+  const [restarting, setRestarting] = useState(false);
+  const { node: scene } = trail;
+  const lastChoice = trail.steps.at(-1)?.choice;
+  const day = dayPhrase(words, trail.meters);
+
+  const body = useRef<ScrollView>(null);
+  useLayoutEffect(() => body.current?.scrollTo({ y: 0, animated: false }), [scene]);
+
+  return (
+    <Screen
+      title={day}
+      subtitle={story.def.title[language]}
+      onBack={onBack}
+      action={{
+        label: t('cases.play.restart'),
+        onPress: () => setRestarting(true),
+        testID: 'restart',
+      }}
+      testID="play-screen"
+    >
+      <MeterBar story={story} trail={trail} />
+      <ScrollBody ref={body} gap="md">
+        {revised && <Banner message={t('cases.play.updated')} testID="story-revised" />}
+        {!lastChoice && story.def.contentNote && (
+          <Banner tone="ending" message={story.def.contentNote[language]} />
+        )}
+        <Arrival announcement={`${day}. ${scene.title[language]}`}>
+          {lastChoice && <ChoiceResult choice={lastChoice} />}
+          <Heading size="title" testID="scene-title">
+            {scene.title[language]}
+          </Heading>
+          <Prose text={scene.text[language]} testID="scene-text" />
+          {scene.exhibit && <ExhibitView exhibit={scene.exhibit} />}
+          {scene.aiDrafted && <Badge tone="ai" label={t('cases.aiScene')} />}
+        </Arrival>
+        <ChoiceList scene={scene} onChoose={onChoose} />
+      </ScrollBody>
+      {restarting && (
+        <ConfirmDialog
+          destructive
+          title={t('cases.play.restartTitle')}
+          message={t('cases.play.restartBody')}
+          confirmLabel={t('cases.play.restart')}
+          onConfirm={() => {
+            setRestarting(false);
+            onRestart();
+          }}
+          onCancel={() => setRestarting(false)}
+        />
+      )}
+    </Screen>
+  );
+}
