@@ -23,7 +23,7 @@ const CRITERION_KEYS: Record<Criterion, RegExp> = {
 /** The verdict's string up to the next known key, for JSON broken by quotation marks inside it. */
 const VERDICT_STRING = /"verdict"\s*:\s*"([^]*?)"\s*(?:,?\s*"(?:scores|feedback)"\s*:|\}\s*$)/i;
 const UNESCAPED_QUOTE = /(?<!\\)"/g;
-const JSON_KEY = /"[\w ]+"\s*:/;
+const ANOTHER_FIELD = /"[\p{L}\w ]+"\s*:\s*(?:["{[\d]|true|false|null)/u;
 
 function field(value: unknown, key: RegExp): unknown {
   if (typeof value !== 'object' || value === null) return undefined;
@@ -66,22 +66,22 @@ function readFeedback({ value }: JsonBlock): Feedback | undefined {
 }
 
 /** Judges quote the parties, and general repair often ends the string at the first such mark. */
-function escapeQuotesInVerdict(block: JsonBlock): JsonBlock {
+function mendVerdictString(block: JsonBlock): JsonBlock {
   const text = VERDICT_STRING.exec(block.source)?.[1];
-  if (!text || JSON_KEY.test(text)) return block;
-  const source = block.source.replace(text, () => text.replace(UNESCAPED_QUOTE, '\\"'));
-  return source === block.source ? block : { source, value: parseLoosely(source) };
+  if (!text || ANOTHER_FIELD.test(text)) return block;
+  const escaped = text.replace(UNESCAPED_QUOTE, '\\"');
+  const source = block.source.replace(text, () => escaped);
+  return { source, value: parseLoosely(source) ?? parseLoosely(`{"verdict": "${escaped}"}`) };
 }
 
-function verdictIn({ source, value }: JsonBlock): string {
-  const salvaged = (): unknown => parseLoosely(`"${VERDICT_STRING.exec(source)?.[1] ?? ''}"`);
-  return presentable(wordsIn(field(unwrap(value), /^verdict$/i) ?? salvaged()), VERDICT_LENGTH);
+function verdictIn({ value }: JsonBlock): string {
+  return presentable(wordsIn(field(unwrap(value), /^verdict$/i)), VERDICT_LENGTH);
 }
 
 /** Null if the output holds no prose for the learner. */
 export function readVerdict(output: string): VerdictResponse | null {
   const split = splitOutput(output);
-  const blocks = split.blocks.map(escapeQuotesInVerdict);
+  const blocks = split.blocks.map(mendVerdictString);
   // Beside a verdict field, prose is only chatter or untagged reasoning.
   const verdict =
     blocks.map(verdictIn).findLast(Boolean) ?? presentable(split.prose, VERDICT_LENGTH);

@@ -1,5 +1,6 @@
 /** A language model behind the OpenAI-compatible chat-completions protocol. */
 
+import axios from 'axios';
 import { OpenAI } from 'openai';
 
 import type { ModelSettings } from '@server/Settings';
@@ -13,7 +14,7 @@ export interface Prompt {
   answerSchema?: Record<string, unknown>;
 }
 
-/** Makes one attempt, and resolves with whatever the model wrote, which may be nothing. */
+/** One attempt, until the signal ends it. Resolves with what the model wrote, which may be nothing. */
 export type ChatModel = (prompt: Prompt, signal: AbortSignal) => Promise<string>;
 
 /** Some servers answer in typed parts, with the model's reasoning in a part of its own. */
@@ -24,11 +25,26 @@ function textOf(content: Content): string {
   return content.map((part) => (part.type === 'text' ? part.text : '')).join('');
 }
 
+/**
+ * The client's transport. Node's own `fetch` keeps each finished request until a full garbage
+ * collection, which costs memory and long pauses when many hearings are waiting.
+ */
+const postWithAxios: typeof fetch = async (url, { body, headers, signal } = {}) => {
+  const { data, status } = await axios.post<string>(String(url), Buffer.from(String(body)), {
+    headers: Object.fromEntries(new Headers(headers)),
+    signal: signal ?? undefined,
+    responseType: 'text',
+    validateStatus: null,
+    maxRedirects: 0,
+  });
+  return new Response(data, { status, headers: { 'content-type': 'application/json' } });
+};
+
 export function createChatModel(settings: ModelSettings): ChatModel {
-  // The client's own timeout ends when the headers arrive, so the caller's signal is the deadline.
   const client = new OpenAI({
     baseURL: settings.url,
     apiKey: settings.key,
+    fetch: postWithAxios,
     maxRetries: 0,
     // Left out, these would come from OPENAI_* variables, and debug logging prints each brief.
     organization: null,

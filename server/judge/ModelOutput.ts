@@ -29,9 +29,11 @@ const UNOPENED_REASONING = new RegExp(`^[^]*${REASONING_END}`, 'i');
 /** Code fences, control tokens, answer tags, and the Markdown that the app would show as typed. */
 const MARKUP = /```[a-z]*|<\|[a-z_]+\|>|<\/?(?:answer|response|verdict)>|\*\*|^#{1,6} +/gim;
 
-/** A brace that opens an object, or a key that lost its brace, as opposed to either in a sentence. */
-const JSON_START =
-  /\{(?=\s*(?:\\?["'“‘]|\/[/*]|[\p{L}_]+\s*:|$))|"(?:verdict|scores|feedback)"\s*:/iu;
+/** A brace that opens an object, as opposed to one in a sentence. */
+const OPENING_BRACE = /\{(?=\s*(?:\\?["'“‘]|\/[/*]|[\p{L}_]+\s*:|$))/u;
+/** One of the verdict's keys that has lost its brace, or has a square bracket for one. */
+const STRAY_KEY = /["[](?:verdict|scores?|feedback|facts|law|precedent|persuasion)\\?"?\s*:/;
+const JSON_START = new RegExp(`${OPENING_BRACE.source}|${STRAY_KEY.source}`, 'iu');
 const STRING_OR_BRACE = /"(?:[^"\\]|\\[^])*"?|[{}]/g;
 const LINE_OF_JSON_PUNCTUATION = /^[ \t]*[[\]{},][[\]{}, \t]*$/gm;
 
@@ -54,8 +56,19 @@ export function parseLoosely(source: string): unknown {
   }
 }
 
+/** What is left once reasoning and markup are gone, and a second layer of JSON encoding undone. */
+function bareAnswer(output: string): string {
+  const answer = cleanText(output)
+    .replace(REASONING, '')
+    .replace(UNOPENED_REASONING, '')
+    .replace(MARKUP, '')
+    .trim();
+  const decoded = answer.startsWith('"{') && parseLoosely(answer);
+  return typeof decoded === 'string' ? decoded : answer;
+}
+
 export function splitOutput(output: string): ModelOutput {
-  let rest = output.replace(REASONING, '').replace(UNOPENED_REASONING, '').replace(MARKUP, '');
+  let rest = bareAnswer(output);
   const blocks: JsonBlock[] = [];
   let prose = '';
   for (let start = rest.search(JSON_START); start >= 0; start = rest.search(JSON_START)) {

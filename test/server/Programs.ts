@@ -20,7 +20,7 @@ export function startProgram(
   env: Record<string, string>,
   args: string[] = []
 ): Program {
-  const child = spawn(process.execPath, ['--import', 'tsx', path, ...args], {
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', path, ...args], {
     cwd: ROOT,
     env: { NODE_ENV: 'production', ...env },
   });

@@ -1,0 +1,75 @@
+import { createJudgeClient, createReportClient } from '@api/client';
+import {
+  buildHearing,
+  buildReport,
+  eventually,
+  FIXTURE_CASES,
+  MODEL_STATEMENT,
+  MODEL_VERDICT,
+  queryRows,
+  startTestServer,
+} from '@test/server';
+
+let server;
+let judge;
+
+beforeAll(async () => {
+  server = await startTestServer({ casesFolder: FIXTURE_CASES });
+  judge = createJudgeClient(`${server.url}/`);
+});
+afterEach(() => server?.model.reset());
+afterAll(() => server?.close());
+
+describe('the judge client', () => {
+  it('carries a hearing to the model and back, in the learner’s language', async () => {
+    expect(await judge.requestTurn(buildHearing(), { language: 'en' })).toEqual({
+      text: MODEL_STATEMENT,
+    });
+    expect(await judge.requestVerdict(buildHearing(), { language: 'ko' })).toEqual(MODEL_VERDICT);
+    const [english, korean] = server.model.calls.map(({ body }) => body.messages[0].content);
+    expect(english).toContain('Write in English');
+    expect(korean).toContain('Write in Korean');
+  });
+
+  it('resolves with the text alone when the scores are malformed', async () => {
+    server.model.answerWith({ content: '{"verdict": "Not guilty.", "scores": "high"}' });
+    expect(await judge.requestVerdict(buildHearing(), { language: 'en' })).toEqual({
+      verdict: 'Not guilty.',
+      scores: null,
+    });
+  });
+
+  it('rejects after one attempt when the model fails', async () => {
+    server.model.answerWith({ status: 500 });
+    await expect(judge.requestTurn(buildHearing(), { language: 'en' })).rejects.toThrow('502');
+    expect(server.model.calls).toHaveLength(1);
+  });
+
+  it('stops the model’s work when it is cancelled', async () => {
+    server.model.answerWith({ delayMs: 60_000 });
+    const controller = new AbortController();
+    const call = judge.requestTurn(buildHearing(), { language: 'en', signal: controller.signal });
+    await eventually(() => expect(server.model.calls).toHaveLength(1));
+    controller.abort();
+    await expect(call).rejects.toMatchObject({ code: 'ERR_CANCELED' });
+    await eventually(() => expect(server.model.calls[0].abandoned).toBe(true));
+  });
+});
+
+describe('the report client', () => {
+  it('stores one report, however often a lost acknowledgement makes the app resend it', async () => {
+    const report = { ...buildReport(), status: 'queued' };
+    const sender = createReportClient(server.url);
+    await Promise.all([sender.send(report), sender.send(report), sender.send(report)]);
+    await sender.send(report);
+    expect(await queryRows(server.databaseUrl, 'select id, note, answer from reports')).toEqual([
+      { id: report.id, note: report.note, answer: report.answer },
+    ]);
+  });
+
+  it('rejects a refusal, so that the report stays queued', async () => {
+    await expect(
+      createReportClient(server.url).send(buildReport({ turnIndex: 99 }))
+    ).rejects.toThrow('400');
+  });
+});

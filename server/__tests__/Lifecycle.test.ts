@@ -1,0 +1,98 @@
+import axios from 'axios';
+
+import { administer } from '@dev/Database';
+import { openDatabase } from '@server/Database';
+import {
+  buildHearing,
+  buildReport,
+  createThrowAwayDatabase,
+  eventually,
+  FIXTURE_CASES,
+  MODEL_STATEMENT,
+  post,
+  queryRows,
+  serverEnvironment,
+  startProgram,
+  startTestServer,
+} from '@test/server';
+
+const health = async (url) =>
+  (await axios.get(`${url}/health`, { validateStatus: null, proxy: false })).status;
+
+describe('with a server running', () => {
+  let server;
+
+  beforeAll(async () => {
+    server = await startTestServer({ casesFolder: FIXTURE_CASES });
+  });
+  afterAll(() => server?.close());
+
+  it('survives the database going away and coming back', async () => {
+    const { url, databaseUrl } = server;
+    const database = new URL(databaseUrl).pathname.slice(1);
+    expect(await health(url)).toBe(200);
+
+    await administer(databaseUrl, (name) => `alter database ${name} allow_connections false`);
+    await administer(
+      databaseUrl,
+      () =>
+        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${database}' and usename = user`
+    );
+    await eventually(async () => expect(await health(url)).toBe(503));
+    const refused = await post(`${url}/reports`, buildReport());
+    expect(refused.status).toBe(503);
+    expect(JSON.stringify([refused.data, server.log])).not.toContain(database);
+    expect((await post(`${url}/hearing/turn`, buildHearing())).status).toBe(503);
+    expect(server.model.calls).toEqual([]);
+
+    await administer(databaseUrl, (name) => `alter database ${name} allow_connections true`);
+    expect(await health(url)).toBe(200);
+    expect((await post(`${url}/reports`, buildReport())).status).toBe(200);
+  });
+
+  it('starts as a program from its settings, and ends cleanly when told to', async () => {
+    const program = startProgram(
+      'server/main.ts',
+      serverEnvironment(server.databaseUrl, server.model.url)
+    );
+    try {
+      expect(await health(await program.address())).toBe(200);
+    } finally {
+      program.process.kill('SIGTERM');
+    }
+    expect(await program.finished).toMatchObject({ exitCode: 0, stderr: '' });
+  });
+
+  it.each([
+    ['JUDGE_MODEL_KEY', () => ''],
+    ['DATABASE_URL', () => server.databaseUrl.replace('casefork_test', 'casefork_absent')],
+    ['PORT', () => String(server.port)],
+  ])('ends with one line that names %s when it cannot start', async (name, value) => {
+    const env = { ...serverEnvironment(server.databaseUrl, server.model.url), [name]: value() };
+    const { exitCode, stderr } = await startProgram('server/main.ts', env).finished;
+    expect(exitCode).toBe(1);
+    expect(stderr.trim().split('\n')).toEqual([expect.stringContaining(name)]);
+  });
+});
+
+it('finishes a hearing that is under way before it closes', async () => {
+  const server = await startTestServer({ casesFolder: FIXTURE_CASES });
+  server.model.answerWith({ delayMs: 500 });
+  const answer = post(`${server.url}/hearing/turn`, buildHearing());
+  await eventually(() => expect(server.model.calls).toHaveLength(1));
+  await server.close();
+  expect((await answer).data).toEqual({ text: MODEL_STATEMENT });
+});
+
+it('migrates once when several instances start together', async () => {
+  const database = await createThrowAwayDatabase();
+  try {
+    const instances = await Promise.all([1, 2, 3].map(() => openDatabase(database.url)));
+    await Promise.all(instances.map((db) => db.destroy()));
+    expect(await queryRows(database.url, 'select name from kysely_migration')).toEqual([
+      { name: '001_reports_and_usage' },
+    ]);
+  } finally {
+    await database.drop();
+  }
+});

@@ -1,0 +1,155 @@
+import fc from 'fast-check';
+
+import { turnResponseSchema, verdictResponseSchema } from '@api/contract';
+import { readStatement, readVerdict } from '@server/judge/Answers';
+
+const verdict = '피고인은 무죄입니다.';
+const scores = { facts: 20, law: 18, precedent: 15, persuasion: 22 };
+const SCORES = JSON.stringify(scores);
+const ANSWER = JSON.stringify({ verdict, scores }, null, 2);
+const FULL_MARKS = '{"scores": {"facts": 25, "law": 25, "precedent": 25, "persuasion": 25}}';
+
+const withScores = (changes) => JSON.stringify({ verdict, scores: { ...scores, ...changes } });
+
+describe('a verdict', () => {
+  it.each([
+    ['plain JSON', ANSWER],
+    ['a code fence', `\`\`\`json\n${ANSWER}\n\`\`\``],
+    ['chatter around it', `Let me weigh {both} sides.\n${ANSWER}\nHope that helps!`],
+    ['reasoning that holds a draft', `<think>Perhaps ${FULL_MARKS}</think>${ANSWER}`],
+    ['reasoning opened by the template', `Perhaps ${FULL_MARKS}\n</think>\n${ANSWER}`],
+    [
+      'channels',
+      `<|channel|>analysis<|message|>${FULL_MARKS}<|end|><|channel|>final<|message|>${ANSWER}`,
+    ],
+    [
+      'loose syntax',
+      `{verdict: '${verdict}', // done\n scores: {facts: 20, law: 18, precedent: 15, persuasion: 22,},}`,
+    ],
+    ['curly quotation marks', ANSWER.replace(/"([^"]*)"/g, '“$1”')],
+    ['a missing last brace', ANSWER.slice(0, -1)],
+    ['a missing first brace', ANSWER.slice(1)],
+    ['numerals in strings', withScores({ facts: '20', law: '18/25', precedent: '15점' })],
+    ['a wrong total of its own', withScores({ total: 99 })],
+    ['scores beside the text', JSON.stringify({ verdict, ...scores })],
+    ['an envelope', `{"result": ${ANSWER}}`],
+    ['an array', `[${ANSWER}]`],
+    ['JSON encoded twice', JSON.stringify(ANSWER)],
+    ['the same answer twice', `${ANSWER}\n${ANSWER}`],
+    ['prose and then scores', `${verdict}\n\`\`\`json\n{"scores": ${SCORES}}\n\`\`\``],
+    [
+      'other spellings of the keys',
+      `{"Verdict": "${verdict}", "Scores": {"Facts": 20, "Law": 18, "precedent_use": 15, "persuasiveness": 22}}`,
+    ],
+  ])('is read from %s', (_name, output) => {
+    expect(readVerdict(output)).toEqual({ verdict, scores });
+  });
+
+  it.each([
+    ['above 25', withScores({ facts: 26 })],
+    ['negative', withScores({ facts: -1 })],
+    ['fractional', withScores({ facts: 19.5 })],
+    ['missing', withScores({ facts: undefined })],
+    ['null', withScores({ facts: null })],
+    ['empty', withScores({ facts: '' })],
+    ['out of ten', withScores({ facts: '8/10' })],
+    ['a band', ANSWER.replace('20', '13-19')],
+    ['cut off mid-number', ANSWER.slice(0, ANSWER.lastIndexOf('2'))],
+    ['given twice, differently', `The brief asked for ${FULL_MARKS}.\n${ANSWER}`],
+    ['not given at all', `**${verdict}**`],
+  ])('keeps its text but not its scores when one is %s', (_name, output) => {
+    expect(readVerdict(output)).toEqual({ verdict, scores: null });
+  });
+
+  it.each([
+    'He wrote "ready to ship", and "sorry": both were false.',
+    'A 27" screen.\nIt never came.',
+  ])('keeps unescaped text whole: %s', (text) => {
+    expect(readVerdict(`{"verdict": "${text}", "scores": ${SCORES}}`)).toEqual({
+      verdict: text,
+      scores,
+    });
+  });
+
+  it('joins a verdict written in parts, leaving out private thoughts', () => {
+    const parts = { thoughts: 'Hmm.', order: 'Dismissed.', reasons: ['No proof.', 'No loss.'] };
+    expect(readVerdict(JSON.stringify({ reasoning: 'Hmm.', verdict: parts, scores })).verdict).toBe(
+      'Dismissed.\n\nNo proof.\n\nNo loss.'
+    );
+  });
+
+  it('takes the feedback that is there, from either place', () => {
+    const facts = { score: 20, feedback: 'Precise.' };
+    const output = JSON.stringify({
+      verdict,
+      scores: { ...scores, facts },
+      feedback: { law: 'Thin.', precedent: 4 },
+    });
+    expect(readVerdict(output)).toEqual({
+      verdict,
+      scores,
+      feedback: { facts: 'Precise.', law: 'Thin.' },
+    });
+  });
+
+  it.each([
+    '',
+    ' \n',
+    '<think>The learner seems',
+    FULL_MARKS,
+    '[score:20, verdict:YES, feedback:facts:1, law:3, precedent:1, persuasion:3]',
+    '{"reasoning": "Hmm."}',
+    '```json\n{',
+  ])('is nothing when no prose is meant for the learner: %j', (output) => {
+    expect(readVerdict(output)).toBeNull();
+  });
+
+  it('never shows JSON or reasoning, or changes a score, wherever the output is cut off', () => {
+    const answer = JSON.stringify({ verdict, scores, feedback: { law: 'Thin.' } }, null, 1);
+    const output = `<think>secret</think>\n\`\`\`json\n${answer}\n\`\`\``;
+    for (let end = '<think>'.length; end <= output.length; end += 1) {
+      const read = readVerdict(output.slice(0, end));
+      expect(verdict).toContain(read?.verdict ?? '');
+      expect(read?.scores ?? scores).toEqual(scores);
+    }
+  });
+});
+
+describe('a statement', () => {
+  it.each([
+    '<think>Go easy.</think>\n\nWhy?',
+    '[THINK]Go easy.[/THINK]Why?',
+    '## **Why?**',
+    '```json\n{"thought": "Go easy.", "text": "Why?"}\n```',
+    'Why?\n{"speaker": "learner"',
+  ])('is the words alone: %j', (output) => {
+    expect(readStatement(output)).toEqual({ text: 'Why?' });
+  });
+
+  it('is cut to a length that the app can send back', () => {
+    expect(readStatement('가😀'.repeat(3000)).text).toBe(`${'가😀'.repeat(999)}가…`);
+  });
+});
+
+it('gives nothing, or an answer that the contract takes unchanged, for any jumble', () => {
+  const unit = fc.constantFrom(
+    ...'{}[]":,\\\n\0 7',
+    '"verdict"',
+    '"scores"',
+    SCORES,
+    ANSWER,
+    '무죄',
+    '```',
+    '<think>',
+    '</think>'
+  );
+  fc.assert(
+    fc.property(fc.string({ unit, maxLength: 25 }), (output) => {
+      const [decision, statement] = [readVerdict(output), readStatement(output)];
+      expect(decision && verdictResponseSchema.parse(decision)).toEqual(decision);
+      expect(statement && turnResponseSchema.parse(statement)).toEqual(statement);
+      expect(`${decision?.verdict} ${statement?.text}`).not.toMatch(/"(verdict|scores|facts)":/);
+    }),
+    { seed: 5, numRuns: 2000 }
+  );
+});
