@@ -24,7 +24,7 @@ function cover(source: string): Sharp {
   return sharp(source)
     .resize(COVER)
     .removeAlpha()
-    .webp({ quality: 90, effort: 6, smartSubsample: true });
+    .webp({ quality: 89, effort: 6, smartSubsample: true });
 }
 
 function icon(): Sharp {
