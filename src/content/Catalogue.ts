@@ -17,7 +17,12 @@ const LINES: Line[] = [
   [require('./cases/unfair-dismissal/case.json'), require('@assets/covers/unfair-dismissal.webp'), () => import('./cases/unfair-dismissal')],
   [require('./cases/floor-noise/case.json'), require('@assets/covers/floor-noise.webp'), () => import('./cases/floor-noise')],
   [require('./cases/group-chat-defamation/case.json'), require('@assets/covers/group-chat-defamation.webp'), () => import('./cases/group-chat-defamation')],
+  [require('./cases/club-dues/case.json'), require('@assets/covers/club-dues.webp'), () => import('./cases/club-dues')],
+  [require('./cases/crosswalk-accident/case.json'), require('@assets/covers/crosswalk-accident.webp'), () => import('./cases/crosswalk-accident')],
+  [require('./cases/delayed-renovation/case.json'), require('@assets/covers/delayed-renovation.webp'), () => import('./cases/delayed-renovation')],
   [require('./cases/stalking/case.json'), require('@assets/covers/stalking.webp'), () => import('./cases/stalking')],
+  [require('./cases/old-debt-payment-order/case.json'), require('@assets/covers/old-debt-payment-order.webp'), () => import('./cases/old-debt-payment-order')],
+  [require('./cases/business-suspension/case.json'), require('@assets/covers/business-suspension.webp'), () => import('./cases/business-suspension')],
   [require('./cases/cash-courier-job/case.json'), require('@assets/covers/cash-courier-job.webp'), () => import('./cases/cash-courier-job')],
 ];
 

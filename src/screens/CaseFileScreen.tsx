@@ -19,7 +19,7 @@ export interface CaseFileScreenProps {
   story: Story;
   progress: CaseProgress | undefined;
   onReplay: (path: readonly PathStep[]) => void;
-  onOpenEnding: (endingId: string) => void;
+  onOpenEnding: (endingId: string, closeId?: string) => void;
   onBack: () => void;
 }
 
@@ -36,7 +36,7 @@ export function CaseFileScreen({
   const finished = finishedRuns(story, progress);
 
   const openStop = (node: StoryNode): void => {
-    if (node.endingId !== null) return onOpenEnding(node.endingId);
+    if (node.endingId !== null) return onOpenEnding(node.endingId, node.id);
     const path = pathTakenTo(story, progress, node.id);
     return path ? onReplay(path) : setPathLost(true);
   };

@@ -64,12 +64,13 @@ function Review({
   onOpenCourt,
   onOpenList,
 }: EndingScreenProps): ReactElement {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const { ending, path, trail } = finished;
   const points = trail ? turningPoints(story, trail) : [];
   const replayFrom = (step: TrailStep): void => onReplay(path.slice(0, step.index));
   return (
     <>
+      {story.def.rankNote && <Banner message={story.def.rankNote[language]} testID="rank-note" />}
       {points.length > 0 && (
         <Section title={t('cases.ending.turned')}>
           {decisivePoints(points).map((point) => (
@@ -166,9 +167,6 @@ export function EndingScreen(props: EndingScreenProps): ReactElement {
           </Arrival>
         }
       >
-        {def.rankNote && (
-          <Banner tone="ending" message={def.rankNote[language]} testID="rank-note" />
-        )}
         {!finished.trail && <Banner message={t('cases.ending.pathLost')} testID="story-revised" />}
         <EndingStory def={def} finished={finished} />
         {belowFold && <Review {...props} />}

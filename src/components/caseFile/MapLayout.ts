@@ -1,21 +1,22 @@
-/** Places a case map's stops and links, with dagre. */
+/** Places a case map's stops: dagre ranks and orders them, and each rank is wrapped to the screen. */
 
 import { graphlib, layout } from '@dagrejs/dagre';
 
 import type { CaseMap, MapLink, MapStop } from '@core/cases';
-import { layout as sizes, spacing } from '@styles/theme';
+import { spacing } from '@styles/theme';
 
-const SEEN = { width: 108, height: 48 };
-const UNSEEN = { width: sizes.touchTarget - spacing.sm, height: sizes.touchTarget - spacing.sm };
+const SEEN = { width: 124, height: 48 };
+const UNSEEN_SIDE = 36;
+const GAP = spacing.sm;
+/** Kept free on each side for the links that skip rows. */
+const GUTTER = 44;
+export const ROW_GAP = 40;
 
-interface Point {
+export interface PlacedStop extends MapStop {
+  row: number;
+  /** The middle of the box. */
   x: number;
   y: number;
-}
-
-export interface Box {
-  left: number;
-  top: number;
   width: number;
   height: number;
 }
@@ -23,62 +24,66 @@ export interface Box {
 export interface MapLayout {
   width: number;
   height: number;
+  rowHeight: number;
   /** In reading order. */
-  stops: (MapStop & { box: Box })[];
-  /** The latest path comes last, to be drawn on top. */
-  links: (MapLink & { curve: string })[];
+  stops: PlacedStop[];
 }
 
-/** An SVG path that leaves and meets every point vertically. */
-function curveThrough(points: readonly Point[]): string {
-  return points
-    .map(({ x, y }, index) => {
-      const from = points[index - 1];
-      if (!from) return `M${x} ${y}`;
-      const middle = (from.y + y) / 2;
-      return `C${from.x} ${middle} ${x} ${middle} ${x} ${y}`;
-    })
-    .join('');
-}
-
-export function layOutMap(map: CaseMap, fontScale: number): MapLayout {
-  const graph = new graphlib.Graph();
-  graph.setGraph({
-    nodesep: spacing.sm,
-    edgesep: spacing.xs,
-    ranksep: spacing.xxl,
-    marginx: spacing.lg,
-    marginy: spacing.lg,
+/** Without the short cuts: they settle no rank, and they are most of dagre's work. */
+function skeletonOf({ stops, links }: CaseMap): MapLink[] {
+  const beyond = new Map<string, Set<string>>();
+  return [...stops].reverse().flatMap(({ id }) => {
+    const outgoing = links.filter((link) => link.from === id);
+    const indirect = new Set(outgoing.flatMap(({ to }) => [...(beyond.get(to) ?? [])]));
+    beyond.set(id, new Set([...indirect, ...outgoing.map(({ to }) => to)]));
+    return outgoing.filter(({ to }) => !indirect.has(to));
   });
-  for (const stop of map.stops) {
-    const { width, height } = stop.node ? SEEN : UNSEEN;
-    graph.setNode(stop.id, { width: width * fontScale, height: height * fontScale });
+}
+
+function spanOf(row: readonly PlacedStop[]): number {
+  return row.reduce((span, stop) => span + stop.width + GAP, -GAP);
+}
+
+function wrapRanks(ranked: readonly PlacedStop[], room: number): PlacedStop[][] {
+  const rows: PlacedStop[][] = [];
+  for (const stop of ranked) {
+    const row = rows.at(-1);
+    if (row?.[0]?.y === stop.y && spanOf([...row, stop]) <= room) row.push(stop);
+    else rows.push([stop]);
   }
-  for (const { from, to, kind } of map.links)
-    graph.setEdge(from, to, { weight: kind === 'latest' ? 4 : 1 });
+  return rows;
+}
+
+export function layOutMap(map: CaseMap, width: number, fontScale: number): MapLayout {
+  const room = width - 2 * GUTTER;
+  const scale = Math.max(1, fontScale);
+  const seen = {
+    width: Math.min(room, Math.min(SEEN.width, (room - GAP) / 2) * scale),
+    height: SEEN.height * scale,
+  };
+  const unseen = { width: UNSEEN_SIDE * scale, height: UNSEEN_SIDE * scale };
+
+  const graph = new graphlib.Graph();
+  graph.setGraph({ nodesep: GAP, edgesep: GAP });
+  for (const stop of map.stops) graph.setNode(stop.id, { ...stop, ...(stop.node ? seen : unseen) });
+  for (const { from, to } of skeletonOf(map)) graph.setEdge(from, to, {});
   layout(graph);
 
-  const stops = map.stops.map((stop) => {
-    const { x, y, width, height } = graph.node(stop.id);
-    return { ...stop, box: { left: x - width / 2, top: y - height / 2, width, height } };
+  const ranked = map.stops
+    .map(({ id }): PlacedStop => graph.node(id))
+    .sort((a, b) => a.y - b.y || a.x - b.x);
+  const rows = wrapRanks(ranked, room);
+  const pitch = seen.height + ROW_GAP;
+  const stops = rows.flatMap((members, row) => {
+    // A row leans towards the side that dagre put it on, as far as there is room.
+    const lean = members.reduce((sum, { x }) => sum + x, 0) / members.length / graph.graph().width;
+    const left = GUTTER + (room - spanOf(members)) * lean;
+    return members.map((stop, index) => ({
+      ...stop,
+      row,
+      x: left + spanOf(members.slice(0, index + 1)) - stop.width / 2,
+      y: (row + 0.5) * pitch,
+    }));
   });
-  const links = map.links.map((link) => {
-    const from = graph.node(link.from);
-    const to = graph.node(link.to);
-    const bends: Point[] = graph.edge(link.from, link.to).points.slice(1, -1);
-    return {
-      ...link,
-      curve: curveThrough([
-        { x: from.x, y: from.y + from.height / 2 },
-        ...bends,
-        { x: to.x, y: to.y - to.height / 2 },
-      ]),
-    };
-  });
-  return {
-    width: graph.graph().width,
-    height: graph.graph().height,
-    stops: stops.sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left),
-    links: links.sort((a, b) => Number(a.kind === 'latest') - Number(b.kind === 'latest')),
-  };
+  return { width, height: rows.length * pitch, rowHeight: seen.height, stops };
 }

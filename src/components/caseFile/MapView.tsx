@@ -1,23 +1,22 @@
 /** The case's graph as far as it has been explored. A screen reader gets it as a list. */
 
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText, Row, Stack, surfaces } from '@components/common';
 import type { CaseMap } from '@core/cases';
 import type { StoryNode } from '@core/models/Case';
 import { useWords } from '@i18n/useWords';
-import { colors, spacing } from '@styles/theme';
+import { colors, layout, spacing } from '@styles/theme';
 
-import { layOutMap } from './MapLayout';
+import { layOutMap, type PlacedStop } from './MapLayout';
+import { drawLinks } from './MapLinks';
 import { DECISIVE_MARK, MapStopBox, STOP_LOOKS } from './MapStopBox';
 
-const STROKES = {
-  latest: { stroke: colors.navy, strokeWidth: 3 },
-  seen: { stroke: colors.borderStrong, strokeWidth: 1 },
-  unseen: { stroke: colors.borderStrong, strokeWidth: 1, strokeDasharray: '4 4' },
-} as const;
+function boxOf({ x, y, width, height }: PlacedStop): ViewStyle {
+  return { left: x - width / 2, top: y - height / 2, width, minHeight: height };
+}
 
 export interface MapViewProps {
   map: CaseMap;
@@ -52,53 +51,42 @@ function Legend({ map }: { map: CaseMap }): ReactElement {
 
 export function MapView({ map, onOpen }: MapViewProps): ReactElement {
   const { t } = useWords();
-  const { width: viewport, fontScale } = useWindowDimensions();
-  const { width, height, stops, links } = layOutMap(map, fontScale);
-  const sideways = useRef<ScrollView>(null);
-  const opening = stops[0]?.box ?? { left: 0, width: 0 };
-  const centreOpening = (): void =>
-    sideways.current?.scrollTo({
-      x: opening.left + (opening.width - viewport) / 2,
-      animated: false,
-    });
+  const window = useWindowDimensions();
+  const placed = layOutMap(map, Math.min(window.width, layout.column), window.fontScale);
+  const { width, height, stops } = placed;
+  const paths = drawLinks(placed, map.links);
 
   return (
     <ScrollView>
       <Legend map={map} />
-      <ScrollView
-        ref={sideways}
-        horizontal
-        contentContainerStyle={styles.centred}
-        onContentSizeChange={centreOpening}
-      >
-        <View style={{ width, height }} testID="case-map">
-          <Svg aria-hidden width={width} height={height}>
-            {links.map(({ from, to, kind, curve }) => (
-              <Path key={`${from} ${to}`} d={curve} fill="none" {...STROKES[kind]} />
-            ))}
-          </Svg>
-          <View role="list" aria-label={t('caseFile.tabs.map')} style={StyleSheet.absoluteFill}>
-            {stops.map((stop) => (
-              <View key={stop.id} role="listitem" style={[styles.stop, stop.box]}>
-                <MapStopBox
-                  stop={stop}
-                  leadsTo={stops.filter(({ id }) =>
-                    links.some(({ from, to }) => from === stop.id && to === id)
-                  )}
-                  onOpen={onOpen}
-                />
-              </View>
-            ))}
-          </View>
+      <View style={[styles.map, { width, height }]} testID="case-map">
+        <Svg aria-hidden width={width} height={height} fill="none">
+          <Path d={paths.unseen} stroke={colors.borderStrong} strokeDasharray="3 4" />
+          <Path d={paths.seen} stroke={colors.borderStrong} />
+          <Path d={paths.latest} stroke={colors.navy} strokeWidth={3.5} />
+        </Svg>
+        <View role="list" aria-label={t('caseFile.tabs.map')} style={StyleSheet.absoluteFill}>
+          {stops.map((stop) => (
+            <View key={stop.id} role="listitem" style={[styles.stop, boxOf(stop)]}>
+              <MapStopBox
+                stop={stop}
+                leadsTo={map.links
+                  .filter(({ from }) => from === stop.id)
+                  .flatMap(({ to }) => stops.filter(({ id }) => id === to))}
+                onOpen={onOpen}
+              />
+            </View>
+          ))}
         </View>
-      </ScrollView>
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   legend: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  centred: { flexGrow: 1, justifyContent: 'center', rowGap: spacing.xs },
+  centred: { justifyContent: 'center', rowGap: spacing.xs },
   swatch: { borderRadius: spacing.xs, borderWidth: 1, height: spacing.md, width: spacing.md },
+  map: { alignSelf: 'center' },
   stop: { justifyContent: 'center', position: 'absolute' },
 });

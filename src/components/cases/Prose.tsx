@@ -3,7 +3,14 @@
 import { createContext, use, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Dialog, keyboardPress, type AppTextProps } from '@components/common';
+import {
+  AppText,
+  Button,
+  Dialog,
+  keyboardPress,
+  Stack,
+  type AppTextProps,
+} from '@components/common';
 import type { Passage, TermFinder } from '@core/glossary';
 import type { StatuteRef } from '@core/models/Case';
 import type { Term } from '@core/models/Glossary';
@@ -47,7 +54,8 @@ export interface ProseProps extends Pick<AppTextProps, 'size' | 'testID'> {
 
 export function Prose({ text, after = '', size = 'story', testID }: ProseProps): ReactElement {
   const [opened, setOpened] = useState<Term | null>(null);
-  const passages = useReference().findTerms(text, after);
+  const { findTerms } = useReference();
+  const paragraphs = text.split('\n\n');
 
   const draw = ({ text: words, term }: Passage, index: number): ReactElement | string => {
     if (!term) return words;
@@ -71,12 +79,14 @@ export function Prose({ text, after = '', size = 'story', testID }: ProseProps):
   };
 
   return (
-    <>
-      <AppText size={size} testID={testID}>
-        {passages.map(draw)}
-      </AppText>
+    <Stack gap="md" testID={testID}>
+      {paragraphs.map((paragraph, index) => (
+        <AppText key={index} size={size}>
+          {findTerms(paragraph, [after, ...paragraphs.slice(0, index)].join(' ')).map(draw)}
+        </AppText>
+      ))}
       {opened && <TermDialog term={opened} onClose={() => setOpened(null)} />}
-    </>
+    </Stack>
   );
 }
 

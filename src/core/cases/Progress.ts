@@ -51,14 +51,23 @@ export interface FinishedRun {
   trail: Trail | null;
 }
 
-/** The latest run to each ending found, best first. */
-export function finishedRuns(story: Story, progress: CaseProgress | undefined): FinishedRun[] {
+/**
+ * The latest run to each ending found, best first. Several nodes can close on one ending; naming
+ * one of them as `closeId` gives that ending the latest run to that very node.
+ */
+export function finishedRuns(
+  story: Story,
+  progress: CaseProgress | undefined,
+  closeId = ''
+): FinishedRun[] {
   return story.endings.flatMap((ending) => {
     const found = progress?.found.find((entry) => entry.endingId === ending.id);
     if (!found) return [];
-    const trail = followPath(story, found.path);
+    const closesHere = story.nodes.get(closeId)?.endingId === ending.id;
+    const path = (closesHere && progress?.seen[closeId]) || found.path;
+    const trail = followPath(story, path);
     const arrives = trail.intact && trail.node.endingId === ending.id;
-    return [{ ending, path: found.path, trail: arrives ? trail : null }];
+    return [{ ending, path, trail: arrives ? trail : null }];
   });
 }
 

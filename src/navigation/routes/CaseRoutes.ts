@@ -2,7 +2,7 @@
 
 export type CaseParams = {
   CasePlay: { caseId: string };
-  Ending: { caseId: string; endingId: string };
+  Ending: { caseId: string; endingId: string; closeId?: string };
   CaseFile: { caseId: string };
 };
 

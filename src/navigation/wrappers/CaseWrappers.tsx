@@ -49,7 +49,7 @@ export function CasePlayWrapper({ navigation, route }: RouteProps<'CasePlay'>): 
 }
 
 export function EndingWrapper({ navigation, route }: RouteProps<'Ending'>): ReactElement {
-  const { caseId, endingId } = route.params;
+  const { caseId, endingId, closeId } = route.params;
   const progress = useCaseProgress(caseId);
   const behindAd = useAdActive() && navigation.isFocused();
   if (behindAd) return <WaitingRoute />;
@@ -57,7 +57,7 @@ export function EndingWrapper({ navigation, route }: RouteProps<'Ending'>): Reac
   return (
     <WithStory caseId={caseId}>
       {(story) => {
-        const runs = finishedRuns(story, progress);
+        const runs = finishedRuns(story, progress, closeId);
         const finished = runs.find(({ ending }) => ending.id === endingId);
         if (!finished) return <MissingRoute />;
         return (
@@ -93,7 +93,9 @@ export function CaseFileWrapper({ navigation, route }: RouteProps<'CaseFile'>): 
               story={story}
               progress={progress}
               onReplay={replay}
-              onOpenEnding={(endingId) => navigation.navigate('Ending', { caseId, endingId })}
+              onOpenEnding={(endingId, closeId) =>
+                navigation.navigate('Ending', { caseId, endingId, closeId })
+              }
               onBack={navigation.goBack}
             />
           )}

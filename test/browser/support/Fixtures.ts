@@ -56,6 +56,14 @@ export class AppDriver {
     return this.page.evaluate((chosen) => globalThis.setDevControls(chosen), changes);
   }
 
+  async swipeFromEdge() {
+    await expect(this.id('edge-strip')).toBeVisible();
+    await this.page.mouse.move(4, 400);
+    await this.page.mouse.down();
+    await this.page.mouse.move(200, 410, { steps: 8 });
+    await this.page.mouse.up();
+  }
+
   /** A stored record's data, or undefined. */
   stored(key: string) {
     return this.page.evaluate(
