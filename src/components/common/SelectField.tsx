@@ -18,6 +18,8 @@ export interface SelectOption<Value extends string> {
   detail?: string;
   /** Further words that find it in a search. */
   keywords?: string;
+  /** Stays in the list whatever is searched for. */
+  catchAll?: boolean;
 }
 
 export interface SelectFieldProps<Value extends string> {
@@ -29,14 +31,24 @@ export interface SelectFieldProps<Value extends string> {
   error?: string;
   /** Turns the search on. It ignores case, spaces and how Hangul is composed. */
   searchPlaceholder?: string;
-  /** Said when a search finds nothing. */
-  noMatch?: string;
   /** Each option's is `<testID>-<value>`, and the search box's `<testID>-search`. */
   testID: string;
 }
 
 // The library's own trigger has no role. It stays, out of reach, only to place the list.
 const OUT_OF_REACH: object = Platform.OS === 'web' ? { inert: true } : {};
+
+// Decomposed, so that a syllable still being typed already matches.
+function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\s·ᆞ]/g, '');
+}
+
+function matches(query: string, searched: string): boolean {
+  return searched === '' || query.split(/\s+/).every((word) => fold(searched).includes(fold(word)));
+}
 
 export function SelectField<Value extends string>({
   label,
@@ -46,7 +58,6 @@ export function SelectField<Value extends string>({
   onChange,
   error,
   searchPlaceholder,
-  noMatch,
   testID,
 }: SelectFieldProps<Value>): ReactElement {
   const dropdown = useRef<IDropdownRef>(null);
@@ -55,7 +66,7 @@ export function SelectField<Value extends string>({
   const shown = chosen?.label ?? placeholder;
   const rows = options.map((option) => ({
     ...option,
-    searched: [option.label, option.detail, option.keywords].join('|'),
+    searched: option.catchAll ? '' : [option.label, option.detail, option.keywords].join('|'),
     testID: `${testID}-${option.value}`,
   }));
   return (
@@ -71,6 +82,7 @@ export function SelectField<Value extends string>({
             searchField="searched"
             itemTestIDField="testID"
             search={searchPlaceholder !== undefined}
+            searchQuery={matches}
             autoScroll={false}
             inverted={false}
             maxHeight={520}
@@ -82,11 +94,7 @@ export function SelectField<Value extends string>({
             flatListProps={{
               accessibilityLabel: label,
               role: 'group',
-              ListEmptyComponent: (
-                <AppText size="small" color={colors.textMuted} style={styles.option}>
-                  {noMatch}
-                </AppText>
-              ),
+              ListHeaderComponent: <DialogName label={label} />,
             }}
             onFocus={() => setOpen(true)}
             onBlur={() => setOpen(false)}
@@ -130,6 +138,12 @@ export function SelectField<Value extends string>({
       </View>
     </Field>
   );
+}
+
+/** The library's modal takes no props, so on the web it is named from the inside. */
+function DialogName({ label }: { label: string }): ReactElement | null {
+  if (Platform.OS !== 'web') return null;
+  return <div ref={(node) => node?.closest('[aria-modal]')?.setAttribute('aria-label', label)} />;
 }
 
 interface OptionRowProps extends Pick<SelectOption<string>, 'label' | 'detail'> {
