@@ -20,9 +20,14 @@ module.exports = ({ projectRoot }) => {
     locales: {
       ko: { ios: { CFBundleDisplayName: KOREAN_NAME }, android: { app_name: KOREAN_NAME } },
     },
-    ios: { bundleIdentifier: 'app.casefork', supportsTablet: true },
+    ios: {
+      bundleIdentifier: 'app.casefork',
+      supportsTablet: true,
+      infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+    },
     android: {
       package: 'app.casefork',
+      allowBackup: false,
       adaptiveIcon: { foregroundImage: file('assets/mark.png'), backgroundColor: NAVY },
       blockedPermissions: [
         'android.permission.SYSTEM_ALERT_WINDOW',
@@ -37,6 +42,7 @@ module.exports = ({ projectRoot }) => {
         { image: file('assets/mark.png'), imageWidth: 200, backgroundColor: NAVY },
       ],
       ['expo-localization', { supportedLocales: ['ko', 'en'] }],
+      file('plugins/withoutBackup.js'),
     ],
     experiments: { reactCompiler: true },
   };

@@ -2,8 +2,12 @@
 
 export type DeadlineParams = {
   DeadlineList: undefined;
+  DeadlineEditor: { matterId?: string } | undefined;
+  DeadlineResult: { matterId: string };
 };
 
 export const DEADLINE_PATHS: Record<keyof DeadlineParams, string> = {
   DeadlineList: 'deadlines',
+  DeadlineEditor: 'deadlines/editor/:matterId?',
+  DeadlineResult: 'deadlines/result/:matterId',
 };

@@ -1,2 +1,6 @@
-export const DeadlineList = (): null => null;
-export const NearestDeadline = (): null => null;
+export {
+  DeadlineEditorWrapper as DeadlineEditor,
+  DeadlineListWrapper as DeadlineList,
+  DeadlineResultWrapper as DeadlineResult,
+  NearestDeadline,
+} from './DeadlineWrappers';

@@ -1,0 +1,38 @@
+/** Asks before any way of leaving a route: back, the edge swipe, a reload or a closed tab. */
+
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { ConfirmDialog } from '@components/common';
+import { useWords } from '@i18n/useWords';
+
+export function LeaveGuard({ active }: { active: boolean }): ReactElement | null {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const [held, setHeld] = useState<NavigationAction>();
+  usePreventRemove(active, ({ data }) => setHeld(data.action));
+
+  useEffect(() => {
+    if (!active || Platform.OS !== 'web') return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [active]);
+
+  if (!held) return null;
+  return (
+    <ConfirmDialog
+      destructive
+      title={t('deadlines.discard.title')}
+      message={t('deadlines.discard.message')}
+      confirmLabel={t('deadlines.discard.confirm')}
+      cancelLabel={t('deadlines.discard.cancel')}
+      onConfirm={() => {
+        setHeld(undefined);
+        navigation.dispatch(held);
+      }}
+      onCancel={() => setHeld(undefined)}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { deleteMatter, saveMatter, useSchedules } from './Matters';
+export { useToday } from './Today';
