@@ -33,3 +33,9 @@ export function LaterScreen(props: RouteProps<keyof LaterParams>): ReactElement 
     </Loaded>
   );
 }
+
+/** What works behind every screen: the queue of reports. */
+export function LaterBackground(): ReactElement | undefined {
+  const screens = useLater();
+  return screens && <screens.CourtBackground />;
+}

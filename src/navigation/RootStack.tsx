@@ -9,7 +9,7 @@ import { useWords } from '@i18n/useWords';
 import { useAdActive } from '@state/Ads';
 import { colors } from '@styles/theme';
 
-import { LaterScreen, prefetch } from './Later';
+import { LaterBackground, LaterScreen, prefetch } from './Later';
 import { RouteFrame } from './RouteFrame';
 import { CASE_PATHS } from './routes/CaseRoutes';
 import { COURT_PATHS } from './routes/CourtRoutes';
@@ -58,6 +58,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen key={name} name={name} component={LaterScreen} />
         ))}
       </Stack.Navigator>
+      <LaterBackground />
     </NavigationContainer>
   );
 }
