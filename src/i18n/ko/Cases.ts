@@ -39,8 +39,8 @@ export const cases: Translation<typeof english> = {
     dropped: '중단',
     criminal_conviction: '유죄',
     convicted: { player: '본인 유죄', other: '상대방 유죄' },
-    recovered: '회수',
-    unrecovered: '미회수',
+    recovered: '피해 회복',
+    unrecovered: '회복하지 못함',
   },
   ending: {
     title: '결말',
