@@ -52,7 +52,10 @@ const databaseVariables = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//)
-    .describe('a PostgreSQL address, as in postgres://user:password@host:5432/casefork'),
+    .url()
+    .describe(
+      'an address like postgres://user:password@host:5432/casefork, with the password percent-encoded'
+    ),
 });
 
 const serverVariables = databaseVariables.extend({

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { Client } from 'pg';
 
 import { administer } from '@dev/Database';
 import { openDatabase } from '@server/Database';
@@ -48,6 +49,23 @@ describe('with a server running', () => {
     await administer(databaseUrl, (name) => `alter database ${name} allow_connections true`);
     expect(await health(url)).toBe(200);
     expect((await post(`${url}/reports`, buildReport())).status).toBe(200);
+  });
+
+  it('survives losing a connection in the middle of a query', async () => {
+    const blocker = new Client(server.databaseUrl);
+    await blocker.connect();
+    await blocker.query('begin; lock table reports');
+    const blocked = post(`${server.url}/reports`, buildReport());
+    const endWaiters = `select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`;
+    await eventually(async () =>
+      expect(await queryRows(server.databaseUrl, endWaiters)).toHaveLength(1)
+    );
+    expect((await blocked).status).toBe(503);
+    await blocker.end();
+    await eventually(async () =>
+      expect((await post(`${server.url}/reports`, buildReport())).status).toBe(200)
+    );
   });
 
   it('starts as a program from its settings, and ends cleanly when told to', async () => {

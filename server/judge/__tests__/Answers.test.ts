@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { turnResponseSchema, verdictResponseSchema } from '@api/contract';
 import { readStatement, readVerdict } from '@server/judge/Answers';

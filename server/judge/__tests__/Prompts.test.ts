@@ -1,5 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
+import { BUNDLED_CASES, readCaseFiles } from '@server/judge/CaseFiles';
 import { buildTurnPrompt, buildVerdictPrompt } from '@server/judge/Prompts';
 import { buildHearing, buildTurns, fixtureCaseFile } from '@test/server/Fixtures';
 
@@ -24,6 +25,19 @@ it.each([
   }
   expect(system).not.toContain(trial.opposingSummary[other][language]);
 });
+
+it.each([...readCaseFiles(BUNDLED_CASES)])(
+  'leaves no hole in the prompt for %s',
+  (_id, bundled) => {
+    for (const role of ['prosecution', 'defense']) {
+      for (const language of ['ko', 'en']) {
+        const { system } = buildVerdictPrompt({ ...hearing({ role }, language), file: bundled });
+        expect(system).toContain(bundled.trial.facts[language]);
+        expect(system).not.toMatch(/undefined|\[object/);
+      }
+    }
+  }
+);
 
 it('says that it is fiction, where real disputes go, and what procedure is today', () => {
   expect(buildTurnPrompt(hearing()).system).toMatch(/fictional[^]*phone 132[^]*공소청/);
