@@ -20,8 +20,12 @@ export const REPORT_ANSWER_LENGTH: LengthLimit = { min: 0, max: 6000 };
 
 export const MAX_USER_TURNS = 6;
 export const MAX_CRITERION_SCORE = 25;
+export const MAX_TOTAL_SCORE = 100;
 
 /** The failure that brings a session's count to this makes it `failed`. */
 export const MAX_JUDGE_FAILURES = 3;
 
 export const JUDGE_TIMEOUT_MS = 30_000;
+
+/** A draft may run past its limit while it is cut down, as far as this many UTF-16 units. */
+export const DRAFT_CEILINGS = { briefTitle: 1000, briefBody: 20_000, replyDraft: 5000 } as const;

@@ -34,6 +34,8 @@ export interface TrialSession {
   briefBody: string;
   /** The brief is not a turn: the judge speaks first, then the speakers alternate. */
   turns: Turn[];
+  /** The next reply, as far as it has been typed. */
+  replyDraft: string;
   status: SessionStatus;
   /** Failed judge calls so far in this session. */
   failures: number;
@@ -41,9 +43,15 @@ export interface TrialSession {
   scores: Scores | null;
   total: number | null;
   feedback: Feedback | null;
+  adShown: boolean;
   createdAt: string;
+  /** Stops moving once the session is `done` or `failed`. */
   updatedAt: string;
 }
+
+export type Seat = Pick<TrialSession, 'setupId' | 'role'>;
+
+export type Brief = Pick<TrialSession, 'briefTitle' | 'briefBody'>;
 
 /** The body of both judge calls. */
 export interface HearingRequest {

@@ -1,2 +1,10 @@
-export const CourtSetup = (): null => null;
-export const CourtBackground = (): null => null;
+export { CourtBackground } from './CourtBackground';
+export {
+  CourtHistoryWrapper as CourtHistory,
+  CourtSetupWrapper as CourtSetup,
+} from './DocketWrappers';
+export {
+  CourtBriefWrapper as CourtBrief,
+  CourtHearingWrapper as CourtHearing,
+  CourtVerdictWrapper as CourtVerdict,
+} from './SessionWrappers';

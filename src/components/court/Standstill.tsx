@@ -1,0 +1,68 @@
+/** Why the learner does not have the floor: the judge is at work, or could not be reached. */
+
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Button, Card, Icon, Row } from '@components/common';
+import { MAX_JUDGE_FAILURES } from '@core/court/Limits';
+import type { TrialSession } from '@core/models/Court';
+import { useWords } from '@i18n/useWords';
+import { tones } from '@styles/theme';
+
+import { ClerkLine, UnsentBubble, WaitingBubble } from './Bubbles';
+
+/** `interrupted` is a call that is due, when none has been made since the app started. */
+export type StandstillKind = 'waiting' | 'unavailable' | 'interrupted' | 'failed';
+
+export interface StandstillProps {
+  kind: StandstillKind;
+  session: TrialSession;
+  retryDisabled: boolean;
+  onRetry: () => void;
+}
+
+export function Standstill({
+  kind,
+  session,
+  retryDisabled,
+  onRetry,
+}: StandstillProps): ReactElement {
+  const { t } = useWords();
+  const { status, turns, failures, replyDraft } = session;
+  const rested = status === 'awaiting_verdict' || status === 'done';
+  const work = turns.length === 0 ? 'reading' : 'thinking';
+  const { ink, ground } = tones[kind === 'interrupted' ? 'navy' : 'danger'];
+  const advice = {
+    unavailable: t('court.hearing.tries', { count: MAX_JUDGE_FAILURES - failures }),
+    interrupted: t('court.hearing.interruptedBody'),
+    failed: t('court.hearing.failedBody', { count: failures }),
+  };
+  return (
+    <>
+      {rested && <ClerkLine text={t('court.hearing.rested')} />}
+      {kind === 'failed' && replyDraft !== '' && <UnsentBubble text={replyDraft} />}
+      {kind === 'waiting' ? (
+        <WaitingBubble text={t(`court.hearing.${rested ? 'deliberating' : work}`)} />
+      ) : (
+        <Card style={[styles.card, { backgroundColor: ground }]} testID={`judge-${kind}`}>
+          <Row role="alert">
+            <Icon name="alert-circle-outline" color={ink} />
+            <AppText bold shrink color={ink}>
+              {t(`court.hearing.${kind}`)}
+            </AppText>
+          </Row>
+          <AppText size="small">{advice[kind]}</AppText>
+          <Button
+            icon="refresh"
+            label={t('common.retry')}
+            disabled={retryDisabled}
+            onPress={onRetry}
+            testID="judge-retry"
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { borderWidth: 0 } });

@@ -1,0 +1,116 @@
+/** Finds case numbers in the judge's text, as models write them, and tells ours from any other. */
+
+import type { Precedent } from '@core/models/Case';
+
+import { foldTyping } from './Folding';
+
+/** The mark between a case number's year and its serial, with its romanisations. */
+// prettier-ignore
+const MARKS: Record<string, string[]> = {
+  도: ['do'], 다: ['da'], 두: ['du', 'doo'], 마: ['ma'], 모: ['mo'], 므: ['meu'], 스: ['seu'],
+  후: ['hu'], 그: ['geu'], 무: ['mu'], 추: ['chu'], 다카: ['daka'], 재다: ['jaeda'], 재도: ['jaedo'],
+  감도: ['gamdo'], 전도: ['jeondo'], 나: ['na'], 노: ['no'], 누: ['nu'], 라: ['ra'], 르: ['reu'],
+  가합: ['gahap'], 가단: ['gadan'], 가소: ['gaso'], 고합: ['gohap'], 고단: ['godan'],
+  고정: ['gojeong'], 고약: ['goyak'], 구합: ['guhap'], 구단: ['gudan'], 카합: ['kahap'],
+  카단: ['kadan'], 카기: ['kagi'], 드합: ['deuhap'], 드단: ['deudan'], 차전: ['chajeon'],
+  헌가: ['heonga', 'hunga', 'hunka'], 헌나: ['heonna', 'hunna'], 헌라: ['heonra', 'hunra'],
+  헌마: ['heonma', 'hunma'], 헌바: ['heonba', 'hunba'],
+};
+
+const SPELLINGS = new Map(
+  Object.entries(MARKS).flatMap(([mark, roman]) => [mark, ...roman].map((way) => [way, mark]))
+);
+
+const CASE_NUMBER =
+  /(?<!\d)((?:19|20|42)\d\d|[5-9]\d)[ -]?([가-힣]{1,2}|[a-z]{2,8}(?:-[a-z]{2,5})?)[ -]?(?=(\d+))/gi;
+const JOINED = /^(?: ?\([가-힣]{2}\))? ?[,·ㆍ/] ?(\d+)/;
+/** What follows a number that is a sum, a count or a date. */
+const QUANTITY =
+  /^(?:[천백]?만 ?원|원(?![심고])|[억천년월일개명회건번분층%]|,\d{3}(?!\d)|\.\d|\. \d\d?\.| won\b)/;
+const YEAR = /^(?:19|20)\d\d$/;
+/** Joined cases were filed together, so their serials lie close. */
+const NEARBY = 50;
+
+interface Mention {
+  /** As the court writes it. */
+  caseNumber: string;
+  start: number;
+  end: number;
+  /** A bare serial that continues the mention before it. */
+  joined: boolean;
+}
+
+function continues(first: string, serial: string, after: string): boolean {
+  if (serial.length !== first.length || QUANTITY.test(after)) return false;
+  const distance = Number(serial) - Number(first);
+  const couldBeADate = serial.length < 3 || YEAR.test(serial);
+  return !couldBeADate || (distance > 0 && distance < NEARBY);
+}
+
+function joinedTo(folded: string, prefix: string, first: string, from: number): Mention[] {
+  const [tail, serial] = JOINED.exec(folded.slice(from)) ?? [];
+  if (!tail || !serial) return [];
+  const end = from + tail.length;
+  if (!continues(first, serial, folded.slice(end))) return [];
+  const mention = { caseNumber: prefix + serial, start: end - serial.length, end, joined: true };
+  return [mention, ...joinedTo(folded, prefix, first, end)];
+}
+
+function mentionsIn(text: string): Mention[] {
+  const folded = foldTyping(text);
+  const mentions: Mention[] = [];
+  for (const match of folded.matchAll(CASE_NUMBER)) {
+    const [lead, year = '', spelling = '', serial = ''] = match;
+    const mark = SPELLINGS.get(spelling.toLowerCase().replace('-', ''));
+    const [start, end] = [match.index, match.index + lead.length + serial.length];
+    // With a space in it, it may be plain prose: "2000도 500만 원", "in 2026 no 302".
+    const couldBeProse =
+      serial.length < 2 || /^no$/i.test(spelling) || QUANTITY.test(folded.slice(end));
+    if (!mark || (lead.includes(' ') && couldBeProse)) continue;
+
+    // What looked like a joined serial was this number's year.
+    if (mentions.at(-1)?.start === start) mentions.pop();
+    if (start < (mentions.at(-1)?.end ?? 0)) continue;
+    const prefix = year.replace(/^19(?=\d\d)/, '') + mark;
+    mentions.push(
+      { caseNumber: prefix + serial, start, end, joined: false },
+      ...joinedTo(folded, prefix, serial, end)
+    );
+  }
+  return mentions;
+}
+
+/** Each as the court writes it, with joined numbers written out. */
+export function findCaseNumbers(text: string): string[] {
+  return mentionsIn(text).map(({ caseNumber }) => caseNumber);
+}
+
+/** By each of their case numbers. Of two entries for one ruling, the later is kept. */
+export function indexRulings(rulings: readonly Precedent[]): ReadonlyMap<string, Precedent> {
+  return new Map(
+    rulings.flatMap((ruling) => findCaseNumbers(ruling.caseNumber).map((key) => [key, ruling]))
+  );
+}
+
+export interface CitedPassage {
+  text: string;
+  /** Absent in plain text, and null for a case number that is none of our rulings. */
+  ruling?: Precedent | null;
+}
+
+/** The passages, joined, are the text. */
+export function splitCitations(
+  text: string,
+  rulings: ReadonlyMap<string, Precedent>
+): CitedPassage[] {
+  const passages: CitedPassage[] = [];
+  let read = 0;
+  for (const { caseNumber, start, end, joined } of mentionsIn(text)) {
+    const ruling = rulings.get(caseNumber) ?? null;
+    const last = passages.at(-1);
+    if (joined && last?.ruling === ruling) last.text += text.slice(read, end);
+    else passages.push({ text: text.slice(read, start) }, { text: text.slice(start, end), ruling });
+    read = end;
+  }
+  return [...passages, { text: text.slice(read) }];
+}

@@ -1,0 +1,73 @@
+import * as fc from 'fast-check';
+
+import { findIdentifiers, maskIdentifiers } from '@core/court';
+import { textLength } from '@core/text';
+import { bundledStory, CASE_IDS } from '@scripts/content/ReadCase';
+import { SEEDED } from '@test/builders/Graphs';
+
+// prettier-ignore
+const TYPED = {
+  registration: [
+    '960101-1234567', '9601011234567', '960101 1234567', '960101 - 2234567', '960101.1234567',
+    '960101–1234567', '960101ㅡ1234567', '９６０１０１－１２３４５６７', '960101-5234567', '051231-8234567',
+    '96.01.01-1234567', '19960101-1234567', '123456-1234567', '960101-1 234567', '960101\u200B-1234567',
+    '010203-3234567', '0102033234567', '9 6 0 1 0 1 1 2 3 4 5 6 7',
+  ],
+  phone: [
+    '01012345678', '010-1234-5678', '010 1234 5678', '010.1234.5678', '010 - 1234 - 5678',
+    '０１０－１２３４－５６７８', '010-12345678', '011-123-4567', '010)1234-5678', '010,1234,5678',
+    '+82 10 1234 5678', '+82-10-1234-5678', '+821012345678', '+82 (0)10-1234-5678', '+82 010 1234 5678',
+    '82-10-1234-5678', '＋８２ １０ １２３４ ５６７８', '02-123-4567', '02) 1234-5678', '0311234567',
+    '070-1234-5678', '0507-1234-5678', '0 1 0 1 2 3 4 5 6 7 8', '공일공 일이삼사 오육칠팔',
+    '+44 7700 900123', '010\u00A01234\u00A05678',
+  ],
+};
+const ALL = Object.entries(TYPED).flatMap(([kind, texts]) => texts.map((text) => ({ kind, text })));
+
+test.each(ALL)('$text is a $kind number, whatever touches it', (identifier) => {
+  for (const [before, after] of [
+    ['', ''],
+    ['번호는', '이야'],
+    ['(', ')로'],
+    ['1.', '. Next'],
+    ['', ' 원고는'],
+  ]) {
+    expect(findIdentifiers(before + identifier.text + after)).toEqual([identifier]);
+  }
+});
+
+// prettier-ignore
+test.each([
+  '2019도18764', '2014다11574,11581', '2026도100088', '2020Do5813', '2027-01-09', '2027. 1. 9.', '20270109',
+  '2026.01.01~2026.12.31', '2026.01.01~2026.1.31', '20260101-20261231', '01.01.2026 10:30', '2027-01-09 10:30:00',
+  '180,000,000원', '180000000원', '₩1001011000000', '1001011000000원', '8221234567원', '+1000000000원',
+  '100000-2000000원', '26.01.01 1000000원', '2026.01.01 1000000', '제347조 제1항', '132', '302호 201호',
+])('%s is left alone', (text) => {
+  expect(findIdentifiers(`기록상 ${text} 입니다`)).toEqual([]);
+});
+
+test.each(CASE_IDS)('quoting the papers of %s raises no warning', (caseId) => {
+  const { trial, precedents } = bundledStory(caseId);
+  expect(findIdentifiers(JSON.stringify([trial, precedents]))).toEqual([]);
+});
+
+test('masking replaces the digits and nothing else', () => {
+  expect(maskIdentifiers('😀 960101-1234567이야. 2019도18764, ０１０ 1234 5678로')).toBe(
+    '😀 ******-*******이야. 2019도18764, *** **** ****로'
+  );
+});
+
+test('masked text is as long as it was, and has nothing left to warn of', () => {
+  const piece = fc.oneof(
+    fc.constantFrom(...ALL.map(({ text }) => text), ' ', '\n', '이야'),
+    fc.string({ unit: 'grapheme', maxLength: 4 })
+  );
+  fc.assert(
+    fc.property(fc.array(piece), (pieces) => {
+      const masked = maskIdentifiers(pieces.join(''));
+      expect(findIdentifiers(masked)).toEqual([]);
+      expect(textLength(masked)).toBe(textLength(pieces.join('')));
+    }),
+    SEEDED
+  );
+});
