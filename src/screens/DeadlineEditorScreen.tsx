@@ -4,10 +4,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { AppText, Button, Card, Heading, Referral, Screen, ScrollBody } from '@components/common';
+import {
+  AppText,
+  Button,
+  Card,
+  Heading,
+  Referral,
+  Screen,
+  ScrollBody,
+  useBelowFold,
+} from '@components/common';
 import { Caution } from '@components/deadlines/Caution';
 import { Place, useFaultScroll } from '@components/deadlines/FaultScroll';
 import {
+  ArrivalQuestion,
   ChoiceQuestion,
   DateQuestion,
   TextQuestion,
@@ -16,7 +26,6 @@ import {
 import { PrivacyNote } from '@components/deadlines/PrivacyNote';
 import {
   dateSlot,
-  daysToOpen,
   eventOf,
   matterSchema,
   needsDecisionDate,
@@ -34,7 +43,7 @@ import {
 import { useWords } from '@i18n/useWords';
 
 export interface DeadlineEditorScreenProps {
-  /** Undefined for a new matter. */
+  /** What the form starts from. */
   saved: Schedule | undefined;
   isNew: boolean;
   types: readonly DocumentType[];
@@ -55,6 +64,7 @@ export function DeadlineEditorScreen({
   onBack,
 }: DeadlineEditorScreenProps): ReactElement {
   const { t, language } = useWords();
+  const belowFold = useBelowFold();
   const form = useForm<MatterValues, unknown, MatterInput>({
     defaultValues: valuesOf(saved),
     resolver: zodResolver(matterSchema(types, today)),
@@ -105,19 +115,10 @@ export function DeadlineEditorScreen({
           )}
           {type && type.ways.length > 0 && (
             <Place name="arrival" onPlace={onPlace}>
-              <ChoiceQuestion
-                name="arrival"
-                label={t('deadlines.editor.arrival')}
-                hint={t('deadlines.editor.arrivalHint')}
-                options={type.ways.map(({ arrival: value }) => ({
-                  value,
-                  label: t(`deadlines.arrivals.${value}.label`),
-                  detail: t(`deadlines.arrivals.${value}.detail`, { days: daysToOpen(type) }),
-                }))}
-              />
+              <ArrivalQuestion type={type} />
             </Place>
           )}
-          {listed ? (
+          {listed && belowFold && (
             <>
               <Place name="dates" onPlace={onPlace}>
                 <DateQuestion
@@ -146,7 +147,8 @@ export function DeadlineEditorScreen({
               </Place>
               <PrivacyNote />
             </>
-          ) : (
+          )}
+          {!listed && (
             <Card gap="md" testID="unlisted">
               <Heading>{t('deadlines.unlisted.title')}</Heading>
               <AppText>{t('deadlines.unlisted.body')}</AppText>

@@ -3,7 +3,15 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { bodyColumn, Button, EmptyState, Referral, Screen, Stack } from '@components/common';
+import {
+  bodyColumn,
+  Button,
+  EmptyState,
+  Referral,
+  Screen,
+  Stack,
+  useBelowFold,
+} from '@components/common';
 import { MatterCard } from '@components/deadlines/MatterCard';
 import { PrivacyNote } from '@components/deadlines/PrivacyNote';
 import { byUrgency } from '@core/deadlines';
@@ -27,6 +35,7 @@ export function DeadlineListScreen({
   onBack,
 }: DeadlineListScreenProps): ReactElement {
   const { t } = useWords();
+  const belowFold = useBelowFold();
   const count = schedules.length;
   const add = {
     label: t('deadlines.add'),
@@ -46,7 +55,7 @@ export function DeadlineListScreen({
         data={byUrgency(schedules, today)}
         keyExtractor={({ matter }) => matter.id}
         renderItem={({ item }) => <MatterCard schedule={item} today={today} onOpen={onOpen} />}
-        initialNumToRender={5}
+        initialNumToRender={4}
         maxToRenderPerBatch={5}
         windowSize={5}
         contentContainerStyle={[bodyColumn, styles.list]}
@@ -60,10 +69,12 @@ export function DeadlineListScreen({
           />
         }
         ListFooterComponent={
-          <Stack gap="xl">
-            <PrivacyNote />
-            <Referral />
-          </Stack>
+          count === 0 || belowFold ? (
+            <Stack gap="xl">
+              <PrivacyNote />
+              <Referral />
+            </Stack>
+          ) : null
         }
       />
     </Screen>

@@ -55,13 +55,16 @@ export function DeadlineResultScreen({
 
   return (
     <Screen
-      title={matter.label}
+      title={t('deadlines.result.title')}
       subtitle={type.title[language]}
       onBack={onBack}
       action={{ label: t('common.edit'), onPress: onEdit, testID: 'matter-edit' }}
       testID="deadline-result"
     >
-      <ScrollBody gap="xl" hero={<DeadlineHero deadline={leading} today={today} />}>
+      <ScrollBody
+        gap="xl"
+        hero={<DeadlineHero label={matter.label} deadline={leading} today={today} />}
+      >
         {leading?.event === 'unopened' && today < leading.count.startsOn && (
           <Banner
             tone="ending"
@@ -86,7 +89,6 @@ export function DeadlineResultScreen({
           </Section>
         )}
         {chosen && hasElapsed(chosen, today) && <Relief type={type} />}
-        <Caution type={type} />
         {belowFold && (
           <>
             {chosen && (
@@ -97,6 +99,7 @@ export function DeadlineResultScreen({
                 <CountingCard deadline={chosen} way={way} holidays={holidays} />
               </Section>
             )}
+            <Caution type={type} />
             <Guidance schedule={schedule} />
             {matter.note !== '' && (
               <Section title={t('deadlines.result.note')} testID="saved-note">

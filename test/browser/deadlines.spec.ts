@@ -18,9 +18,9 @@ test('check 10: Weekend shift', async ({ app }) => {
   await fillMatter(app, { date: '2027-01-02' });
   await app.id('matter-save').dblclick();
 
-  await expect(app.id('due-date')).toHaveText(/^Monday,? 18 January 2027$/);
+  await expect(app.id('due-date')).toHaveText(/^Monday,? 18 Jan 2027$/);
   await expect(app.id('countdown')).toHaveText('9 days left');
-  await expect(app.id('shift-note')).toContainText(/next business day.*Saturday,? 16 January/);
+  await expect(app.id('shift-note')).toContainText(/Saturday,? 16 January.*next business day/);
   await expect(app.id('rule')).toContainText('Civil Procedure Act, Article 470');
   await expect(app.id('file-at')).toContainText('The court that issued it');
   await expect(app.id('next-steps')).toContainText('Object in writing');
@@ -64,8 +64,8 @@ test('check 12: Local-only storage', async ({ app, page, context, baseURL }) => 
   await app.id('matter-label').fill('<b>얼룩말</b> {{count}}');
   await app.id('matter-date').fill('2027-01-06');
   await app.id('matter-save').click();
-  await expect(app.id('due-date')).toContainText('20 January 2027');
-  await expect(page.getByRole('heading', { level: 1 })).toHaveText('<b>얼룩말</b> {{count}}');
+  await expect(app.id('due-date')).toContainText('20 Jan 2027');
+  await expect(app.id('saved-label')).toHaveText('<b>얼룩말</b> {{count}}');
   traces.push(
     await page.evaluate(() => JSON.stringify([document.title, document.cookie, history.state]))
   );
@@ -103,7 +103,7 @@ for (const timezoneId of ['Asia/Seoul', 'UTC', 'America/Los_Angeles', 'Pacific/K
         now: '2027-02-09T23:50',
         records: storedMatters({ receivedOn: '2027-01-23' }),
       });
-      await expect(app.id('due-date')).toHaveText(/^Wednesday,? 10 February 2027$/);
+      await expect(app.id('due-date')).toHaveText(/^Wednesday,? 10 Feb 2027$/);
       await expect(app.id('counting-step')).toHaveText([
         /23 January.*not counted/,
         /24 January.*Day 1/,
@@ -162,10 +162,14 @@ test('an agency decision shows all three deadlines and counts down to the earlie
   app,
 }) => {
   await openAt(app, '/deadlines/editor');
-  await fillMatter(app, { type: 'admin-disposition', date: '2026-12-01' });
+  await fillMatter(app, { type: 'admin-disposition', date: '2026-01-12' });
   await app.id('matter-decided').fill('2026-07-20');
   await app.id('matter-save').click();
-  await expect(app.id('due-date')).toHaveText(/^Saturday,? 16 January 2027$/);
+  await expect(app.id('matter-decided-error')).toContainText('cannot be later');
+  await app.id('matter-date').fill('2026-12-01');
+  await expect(app.id('matter-decided-error')).toHaveCount(0);
+  await app.id('matter-save').click();
+  await expect(app.id('due-date')).toHaveText(/^Saturday,? 16 Jan 2027$/);
   await expect(app.id('shift-note')).toContainText('180 days from the decision');
   await expect(app.id('all-deadlines').getByRole('radio')).toHaveText([
     /objection.*31 Dec 2026.*Elapsed/,
@@ -184,7 +188,7 @@ test('a doubtful shift shows both dates, and may still be open between them', as
   await openAt(app, '/deadlines/result/one', {
     records: storedMatters({ docType: 'labour-ruling', receivedOn: '2026-12-30' }),
   });
-  await expect(app.id('due-date')).toContainText('9 January 2027');
+  await expect(app.id('due-date')).toContainText('9 Jan 2027');
   await expect(app.id('countdown')).toHaveText('Today');
   await expect(app.id('shift-note')).toContainText('11 January');
   await page.clock.fastForward('24:00:00');

@@ -85,7 +85,7 @@ export function SelectField<Value extends string>({
             searchQuery={matches}
             autoScroll={false}
             inverted={false}
-            maxHeight={520}
+            maxHeight={500}
             activeColor={colors.navySoft}
             style={styles.anchor}
             placeholderStyle={styles.hidden}
@@ -177,5 +177,10 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   search: { margin: spacing.sm },
-  option: { minHeight: layout.touchTarget, padding: spacing.md },
+  option: {
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    minHeight: layout.touchTarget,
+    padding: spacing.md,
+  },
 });

@@ -3,9 +3,13 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { fieldStyles } from '@components/common';
+import { AppText, fieldStyles } from '@components/common';
+import { calendarDate } from '@core/deadlines';
+import { useWords } from '@i18n/useWords';
+import { colors } from '@styles/theme';
 
 import type { DateInputProps } from './DateInput';
+import { fullDate } from './Phrases';
 
 const BOX: CSSProperties = { borderStyle: 'solid', boxSizing: 'border-box', width: '100%' };
 
@@ -17,22 +21,31 @@ export function DateInput({
   onChange,
   testID,
 }: DateInputProps): ReactElement {
+  const { language } = useWords();
   const look = StyleSheet.flatten([
     fieldStyles.box,
     fieldStyles.text,
     invalid && fieldStyles.invalid,
   ]);
   return (
-    <input
-      type="date"
-      aria-label={label}
-      aria-invalid={invalid}
-      autoComplete="off"
-      max={latest}
-      value={value}
-      onChange={(event) => onChange(event.target.value)}
-      style={{ ...BOX, ...(look as CSSProperties) }}
-      data-testid={testID}
-    />
+    <>
+      <input
+        type="date"
+        aria-label={label}
+        aria-invalid={invalid}
+        autoComplete="off"
+        max={latest}
+        value={value}
+        onChange={(event) => onChange(event.target.value)}
+        style={{ ...BOX, ...(look as CSSProperties) }}
+        data-testid={testID}
+      />
+      {/* The browser picks the order of day and month, so the date is said again in words. */}
+      {calendarDate.safeParse(value).success && (
+        <AppText size="small" bold color={colors.navy}>
+          {fullDate(value, language)}
+        </AppText>
+      )}
+    </>
   );
 }

@@ -26,12 +26,13 @@ function shiftNote(words: Words, deadline: Deadline, { state }: Standing): strin
 }
 
 export interface DeadlineHeroProps {
+  label: string;
   /** Undefined where there is no time limit. */
   deadline: Deadline | undefined;
   today: CalendarDate;
 }
 
-export function DeadlineHero({ deadline, today }: DeadlineHeroProps): ReactElement {
+export function DeadlineHero({ label, deadline, today }: DeadlineHeroProps): ReactElement {
   const words = useWords();
   const { t, language } = words;
   const standing = deadline && standingOf(deadline, today);
@@ -63,11 +64,20 @@ export function DeadlineHero({ deadline, today }: DeadlineHeroProps): ReactEleme
           {note}
         </AppText>
       )}
+      <Row style={styles.label}>
+        <Icon name="document-text-outline" size={16} color={colors.onNavyMuted} />
+        <Stack fill>
+          <AppText size="small" bold color={colors.onNavy} testID="saved-label">
+            {label}
+          </AppText>
+        </Stack>
+      </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  label: { borderTopColor: colors.textMuted, borderTopWidth: 1, paddingTop: spacing.md },
   pill: {
     alignSelf: 'flex-start',
     borderRadius: radius.md,

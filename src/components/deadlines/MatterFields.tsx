@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Banner, Field, Options, TextField } from '@components/common';
 import { SelectField, type SelectOption } from '@components/common/SelectField';
 import {
+  daysToOpen,
   isLongAgo,
   MATTER_LIMITS,
   UNLISTED,
@@ -32,7 +33,9 @@ const PROMPT_FAULTS: MatterFault[] = ['futureDate', 'longLabel', 'longNote'];
 
 function useAnswer(name: FieldName, today = ''): Answer {
   const { t } = useWords();
-  const { field, fieldState, formState } = useController<MatterValues, FieldName>({ name });
+  // The decision date is checked against the other, so a change to that one can clear its fault.
+  const rules = name.startsWith('dates.') ? { deps: 'decidedOn' as const } : undefined;
+  const { field, fieldState, formState } = useController<MatterValues, FieldName>({ name, rules });
   const { isSubmitted } = formState;
   const fault = fieldState.error?.message as MatterFault | undefined;
   const said = fault && (isSubmitted || PROMPT_FAULTS.includes(fault));
@@ -55,7 +58,7 @@ export function TypeQuestion({ types }: { types: readonly DocumentType[] }): Rea
     <SelectField
       label={t('deadlines.editor.type')}
       placeholder={t('deadlines.editor.typePlaceholder')}
-      searchPlaceholder={t('deadlines.editor.search')}
+      searchPlaceholder={t('deadlines.editor.search', { count: types.length })}
       options={[
         ...listed,
         { value: UNLISTED, label: t('deadlines.unlisted.option'), catchAll: true },
@@ -87,6 +90,27 @@ export function ChoiceQuestion({
     <Field label={label} hint={hint} error={error} testID={testID}>
       <Options label={label} testID={testID} {...choices} {...answer} />
     </Field>
+  );
+}
+
+export function ArrivalQuestion({ type }: { type: DocumentType }): ReactElement {
+  const { t } = useWords();
+  const repeatsDiffer = type.ways.some(({ arrival }) => arrival === 'republished');
+  const options = type.ways.map(({ arrival }) => {
+    const wording = arrival === 'published' && repeatsDiffer ? 'firstPublished' : arrival;
+    return {
+      value: arrival,
+      label: t(`deadlines.arrivals.${wording}.label`),
+      detail: t(`deadlines.arrivals.${wording}.detail`, { days: daysToOpen(type) }),
+    };
+  });
+  return (
+    <ChoiceQuestion
+      name="arrival"
+      label={t('deadlines.editor.arrival')}
+      hint={t('deadlines.editor.arrivalHint')}
+      options={options}
+    />
   );
 }
 

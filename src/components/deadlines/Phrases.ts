@@ -5,12 +5,12 @@ import type { Language } from '@core/models/Text';
 import { formatDate } from '@i18n/Format';
 import type { Words } from '@i18n/useWords';
 
-/** Monday 25 January 2027. */
+/** Monday 25 Jan 2027. */
 export function fullDate(date: CalendarDate, language: Language): string {
   return formatDate(date, language, {
     weekday: 'long',
     year: 'numeric',
-    month: 'long',
+    month: 'short',
     day: 'numeric',
   });
 }

@@ -30,7 +30,7 @@ export const deadlines = {
     editTitle: 'Edit document',
     type: 'Document type',
     typePlaceholder: 'Choose the title on your paper',
-    search: 'Search by title or remedy',
+    search: 'Search {{count}} types by title or remedy',
     arrival: 'How did it arrive?',
     arrivalHint: 'If it came more than once, or to your lawyer too, answer for the first time.',
     yes: 'Yes',
@@ -59,7 +59,11 @@ export const deadlines = {
     posted: { label: 'Served by mailing (발송송달)', detail: 'The case record uses this term' },
     published: {
       label: 'By public notice (공시송달)',
-      detail: 'The first one to you in this case',
+      detail: 'Posted when it could not be delivered',
+    },
+    firstPublished: {
+      label: 'By a first public notice (공시송달)',
+      detail: 'Nothing earlier in this case came that way',
     },
     republished: {
       label: 'By a repeat public notice',
@@ -174,17 +178,19 @@ export const deadlines = {
     message: 'Its dates and note will be removed from this device. This cannot be undone.',
   },
   result: {
+    title: 'Your deadline',
     fileBy: '{{remedy}} · file by',
     wasDue: '{{remedy}} · was due',
-    shifted: 'Moved to the next business day, because {{date}} is a weekend day or a holiday.',
+    shifted:
+      'The period ends on {{date}}, when offices are closed, so it moves to the next business day.',
     doubt: {
-      open: 'This is a weekend day or a holiday, so the period probably runs to {{date}}. No ruling was found to confirm that, so file by the earlier date.',
+      open: 'Offices are closed that day, so the period probably runs to {{date}}. That is not certain: to be safe, file before they close.',
       doubtful: 'It may still be open until {{date}}. Act today.',
       elapsed: 'It probably ran until {{date}}, which has also passed.',
     },
     probably: 'Probably open until {{date}}',
     limited: 'The outer limit, {{period}} from the decision, ends first and sets this date.',
-    unlimited: 'The time limit does not apply to a notice this early. Even so, act soon.',
+    unlimited: 'This notice came before the time limit was introduced. Even so, act soon.',
     notYetServed:
       'This assumes that the document stays unopened until {{date}}. Opening it sooner makes the deadline earlier: edit this entry if you do.',
     beyondTable: 'This period ends outside the holiday table, so only weekends were skipped.',
@@ -210,7 +216,7 @@ export const deadlines = {
     omitted: '{{count}} more days',
     event: '{{event}}. This day is not counted.',
     start: 'Day 1.',
-    startAtMidnight: 'It takes effect at 00:00, so this is day 1.',
+    startAtMidnight: 'It counts as reaching you at 00:00, so this is day 1.',
     unshifted: 'End of {{period}}. Skipped: {{closed}}.',
     skipped: 'Skipped: {{closed}}.',
     due: 'End of {{period}}. The last day to file.',
