@@ -3,6 +3,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import { useSettled } from '@components/cases/useSettled';
 import { AppText, Button, Screen, ScrollBody, TextField } from '@components/common';
 import { BriefOutline } from '@components/court/BriefOutline';
 import { caseAndSeat, misfitPhrase } from '@components/court/Phrases';
@@ -46,6 +47,8 @@ export function BriefEditorScreen({
   const body = useDraftInput(session, 'briefBody', onWrite);
   const titleField = useRef<TextInput>(null);
   const bodyField = useRef<TextInput>(null);
+  // Submit appears just where Retry and Continue were.
+  const settled = useSettled(session.id);
   const [tried, setTried] = useState(false);
   const { briefTitle, briefBody, role } = session;
 
@@ -76,6 +79,7 @@ export function BriefEditorScreen({
             label={t('court.brief.submit')}
             disabled={blocked !== null}
             onPress={submit}
+            style={!settled && styles.arriving}
             testID="submit-brief"
           />
         </>
@@ -125,4 +129,7 @@ export function BriefEditorScreen({
   );
 }
 
-const styles = StyleSheet.create({ body: { height: 260, lineHeight: textSizes.body.lineHeight } });
+const styles = StyleSheet.create({
+  body: { height: 260, lineHeight: textSizes.body.lineHeight },
+  arriving: { pointerEvents: 'none' },
+});

@@ -15,6 +15,7 @@ async function compose(page, ...syllables) {
   return ime;
 }
 
+const WITH_KEYBOARD = { width: 390, height: 844 - 340 };
 const NOT_GUILTY = ['ㅁ무', 'ㅈ조죄', 'ㅇ이입', 'ㄴ니', 'ㄷ다'];
 
 test('composing at the limit and mid-text, citing at the caret, and saving as it is typed', async ({
@@ -70,10 +71,19 @@ test('five replies in, the keyboard leaves the input, Send and the question in v
   await openSession(app, inHearing(5));
   await expect(app.id('judge-turn').last()).toBeInViewport({ ratio: 1 });
   await app.id('reply').click();
-  await page.setViewportSize({ width: 390, height: 844 - 340 });
+  await page.setViewportSize(WITH_KEYBOARD);
   await expect(app.id('judge-turn').last()).toBeInViewport({ ratio: 1 });
   await app.id('reply').fill('A long reply. '.repeat(60));
   for (const testID of ['reply', 'send']) await expect(app.id(testID)).toBeInViewport({ ratio: 1 });
+});
+
+test('the keyboard leaves a report’s note and Send in view', async ({ app, page }) => {
+  await openSession(app, inHearing());
+  await app.id('report').click();
+  await app.id('report-note').click();
+  await page.setViewportSize(WITH_KEYBOARD);
+  for (const testID of ['report-note', 'report-send'])
+    await expect(app.id(testID)).toBeInViewport({ ratio: 1 });
 });
 
 test('text outside its limits is kept, and told what to change', async ({ app }) => {

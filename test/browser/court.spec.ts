@@ -76,7 +76,7 @@ test('from an ending to a verdict, and a second try that moves the score', async
   await expect(app.id('score-law')).toHaveText('Law18/25Scripted: this is always the same.');
   await expect(app.id('issues')).toContainText(scam.trial.issues.prosecution[0].en);
 
-  await app.id('verdict-retry').click();
+  await app.id('verdict-retry').dblclick();
   await expect(app.id('brief-title')).toHaveValue(BRIEF.briefTitle);
   await expect(app.id('outline')).toHaveCount(0);
   await app.id('record-rulings').click();

@@ -16,6 +16,7 @@ import {
   Stack,
   surfaces,
   Tappable,
+  useBelowFold,
 } from '@components/common';
 import type { Story } from '@core/models/Case';
 import type { Role } from '@core/models/Trial';
@@ -42,7 +43,8 @@ export interface RecordBarProps {
 
 function Rulings({ story, onCite }: Omit<RecordBarProps, 'role'>): ReactElement[] {
   const { t, language } = useWords();
-  return story.precedents.map((precedent) => {
+  const shown = useBelowFold() ? story.precedents : story.precedents.slice(0, 1);
+  return shown.map((precedent) => {
     const citation = `${precedent.court[language]} ${precedent.caseNumber}`;
     return (
       <Stack key={precedent.id} gap="sm">

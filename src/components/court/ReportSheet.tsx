@@ -35,8 +35,12 @@ function Sheet({ onDismiss, children }: SheetProps): ReactElement {
   const { t } = useWords();
   const sheet = useRef<ActionSheetRef>(null);
   useEffect(() => sheet.current?.show(), []);
+  // The library places the sheet only when the sheet's own height changes. Tying that to the room
+  // keeps it in view when a keyboard shrinks the window.
+  const [room, setRoom] = useState(0);
+  const paddingTop = spacing.sm + room / 50;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
       <ActionSheet
         ref={sheet}
         isModal={false}
@@ -49,7 +53,7 @@ function Sheet({ onDismiss, children }: SheetProps): ReactElement {
       >
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, { paddingTop }]}
           testID="report-sheet"
         >
           {children}
@@ -161,6 +165,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xl },
+  content: { gap: spacing.md, padding: spacing.lg },
   note: { height: 96 },
 });

@@ -23,7 +23,7 @@ export interface TranscriptProps extends Brief {
   tail: { name: string; content: ReactNode } | null;
 }
 
-const TURNS_IN_FIRST_FRAME = 3;
+const TURNS_IN_FIRST_FRAME = 2;
 const SMALLEST_KEYBOARD = 150;
 
 export function Transcript({
@@ -37,7 +37,7 @@ export function Transcript({
 }: TranscriptProps): ReactElement {
   const { t } = useWords();
   const still = useReducedMotion();
-  const belowFold = useBelowFold();
+  const whole = useBelowFold() || turns.length <= TURNS_IN_FIRST_FRAME;
   const scroller = useRef<ScrollView>(null);
   const followed = useRef<string | null>(null);
   const height = useRef(0);
@@ -75,7 +75,7 @@ export function Transcript({
       <Stack role="log" gap="lg" style={bodyColumn}>
         <FiledBrief briefTitle={briefTitle} briefBody={briefBody} />
         <ClerkLine text={t('court.hearing.opened')} />
-        {(live || belowFold ? turns : turns.slice(0, TURNS_IN_FIRST_FRAME)).map((turn, index) => (
+        {(whole ? turns : turns.slice(0, TURNS_IN_FIRST_FRAME)).map((turn, index) => (
           <View key={index} onLayout={turn === last && !tail ? follow : undefined}>
             {turn.speaker === 'judge' ? (
               <JudgeBubble text={turn.text} sessionId={sessionId} turnIndex={index} desk={desk} />
@@ -84,7 +84,7 @@ export function Transcript({
             )}
           </View>
         ))}
-        {tail && (
+        {whole && tail && (
           <Stack key={newest} gap="lg" onLayout={follow}>
             {tail.content}
           </Stack>

@@ -8,7 +8,7 @@ import { MAX_CRITERION_SCORE } from './Limits';
 export type Complaint = Pick<Report, 'turnIndex' | 'reason' | 'note'>;
 
 /** A statement, or the verdict with its scores and feedback. */
-export function reportedAnswer(session: TrialSession, turnIndex: number): string {
+function reportedAnswer(session: TrialSession, turnIndex: number): string {
   const { turns, verdict, scores, feedback } = session;
   if (turnIndex !== VERDICT_TURN_INDEX) return turns[turnIndex]?.text ?? '';
   const marks = scores

@@ -9,14 +9,7 @@ export {
   scoreTrend,
   type ScoredSession,
 } from './History';
-export {
-  draftReport,
-  findReport,
-  markReported,
-  markSent,
-  reportedAnswer,
-  type Complaint,
-} from './Reports';
+export { draftReport, findReport, markReported, markSent, type Complaint } from './Reports';
 export { findIdentifiers, maskIdentifiers, type Identifier } from './Screening';
 export {
   BLANK_BRIEF,

@@ -1,6 +1,7 @@
 /** Drafts and hearings: one record each. */
 
 import { randomUUID } from 'expo-crypto';
+import { useSyncExternalStore } from 'react';
 import { z } from 'zod/v3';
 
 import {
@@ -54,13 +55,25 @@ const {
 
 export const sessionsReady = ready;
 
+const { getState, subscribe } = useStore;
+const allRecords = (): Readonly<Record<string, TrialSession>> => getState().records;
+
 export function useSessionsLoaded(): boolean {
   return useStore((state) => state.loaded);
 }
 
-export function useHearings(): TrialSession[] {
-  const records = useStore((state) => state.records);
+const ignoreChanges = (): (() => void) => () => undefined;
+
+/** A screen that is not `inFront` catches up on its return, rather than at every key typed above it. */
+export function useHearings(inFront: boolean): TrialSession[] {
+  const records = useSyncExternalStore(inFront ? subscribe : ignoreChanges, allRecords);
   return listHearings(Object.values(records));
+}
+
+export function useHasSubmitted(): boolean {
+  return useStore(({ records }) =>
+    Object.values(records).some(({ status }) => status !== 'drafting')
+  );
 }
 
 export function useSession(id: string): TrialSession | undefined {
@@ -69,7 +82,7 @@ export function useSession(id: string): TrialSession | undefined {
 }
 
 export function readSession(id: string): TrialSession | undefined {
-  return useStore.getState().records[id];
+  return allRecords()[id];
 }
 
 export type Move = (session: TrialSession, now: Date) => TrialSession;
@@ -89,7 +102,7 @@ export function saveDraft(id: string, field: DraftField, text: string): void {
 
 /** The id of a draft that holds this brief, or null when the history has no room for another. */
 export function openDraft(from: Seat & Brief): string | null {
-  const sessions = Object.values(useStore.getState().records);
+  const sessions = Object.values(allRecords());
   const existing = findDraft(sessions, from);
   if (!hasRoomForHearing(sessions.filter((session) => session !== existing))) return null;
   if (existing) return existing.id;

@@ -5,6 +5,7 @@ export { keepFlushing, queueReport, useReports } from './ReportQueue';
 export {
   openDraft,
   saveDraft,
+  useHasSubmitted,
   useHearings,
   useSession,
   useSessionsLoaded,

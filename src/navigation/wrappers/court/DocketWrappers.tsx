@@ -1,5 +1,6 @@
 /** Connects Setup and the history to state. */
 
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { BLANK_BRIEF } from '@core/court';
@@ -18,7 +19,7 @@ import { openSession, startBrief } from './Ways';
 
 function Setup({ navigation, route }: RouteProps<'CourtSetup'>): ReactElement {
   const { judge } = useServices();
-  const hearings = useHearings();
+  const hearings = useHearings(useIsFocused());
   const listings = useCaseListings().filter(({ def }) => def.trialSetupId !== null);
   // Unless it is sent to a case, the court opens where the learner last sat.
   const [latest] = useState(() =>
@@ -66,7 +67,7 @@ export function CourtHistoryWrapper({
   navigation,
   route,
 }: RouteProps<'CourtHistory'>): ReactElement {
-  const hearings = useHearings();
+  const hearings = useHearings(useIsFocused());
   const stories = useLoadedStories();
   if (!useSessionsLoaded()) return <WaitingRoute />;
   return (

@@ -12,7 +12,7 @@ import { BriefEditorScreen } from '@screens/BriefEditorScreen';
 import { HearingScreen } from '@screens/HearingScreen';
 import { VerdictScreen } from '@screens/VerdictScreen';
 import { useAdActive } from '@state/Ads';
-import { saveDraft, useCall, useHearings, type CallState } from '@state/court';
+import { saveDraft, useCall, useHasSubmitted, useHearings, type CallState } from '@state/court';
 
 import { Reporting } from './Reporting';
 import { useBench } from './useBench';
@@ -38,7 +38,7 @@ function useMoveOn({ navigation, session }: SittingProps, to: SessionRoute | fal
 function Editor(props: SittingProps): ReactElement {
   const { navigation, session, story } = props;
   const { blocked, consent, address } = useBench(session.id);
-  const hearings = useHearings();
+  const firstTime = !useHasSubmitted();
   const submitted = session.status !== 'drafting';
   useMoveOn(props, submitted && 'CourtHearing');
   if (submitted) return <WaitingRoute />;
@@ -46,7 +46,7 @@ function Editor(props: SittingProps): ReactElement {
     <BriefEditorScreen
       story={story}
       session={session}
-      firstTime={hearings.every(({ status }) => status === 'drafting')}
+      firstTime={firstTime}
       blocked={blocked}
       consent={consent}
       onWrite={(field, text) => saveDraft(session.id, field, text)}
@@ -104,7 +104,7 @@ function Hearing(props: SittingProps): ReactElement {
 
 function Verdict(props: SittingProps): ReactElement {
   const { navigation, session, story } = props;
-  const hearings = useHearings();
+  const hearings = useHearings(useIsFocused());
   const undecided = useCall(session.id)?.status === 'pending' || session.status !== 'done';
   useMoveOn(props, undecided && 'CourtHearing');
   if (undecided) return <WaitingRoute />;

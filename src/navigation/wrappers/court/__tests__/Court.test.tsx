@@ -1,7 +1,7 @@
 /** The mock court on React Native's own components, with a judge whose every answer is held. */
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import '@navigation/LaterScreens';
@@ -28,6 +28,10 @@ async function openHearing(services = {}) {
     fireEvent.changeText(screen.getByTestId('brief-title'), BRIEF.briefTitle);
     fireEvent.changeText(screen.getByTestId('brief-body'), BRIEF.briefBody);
   });
+  await waitFor(
+    () => expect(screen.getByTestId('submit-brief')).not.toHaveStyle({ pointerEvents: 'none' }),
+    { timeout: 20_000 }
+  );
   await tap('submit-brief', 'consent-yes');
   return { calls, answer: (response) => act(async () => calls.at(-1).resolve(response)) };
 }
