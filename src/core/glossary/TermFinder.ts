@@ -3,6 +3,8 @@
 import type { Term } from '@core/models/Glossary';
 import type { Language } from '@core/models/Text';
 
+import { createWordingReader, foldCase, type Use, type WordingReader } from './Wordings';
+
 export interface Passage {
   text: string;
   /** Set on the first use of a term. */
@@ -12,38 +14,47 @@ export interface Passage {
 /** Splits a text at the first use of each term, leaving out those that `earlier` has used. */
 export type TermFinder = (text: string, earlier?: string) => Passage[];
 
-/** A Korean term carries its particles with it, so only an English one has to end its word. */
-const WORD_END: Record<Language, string> = { ko: '', en: 's?(?![a-z])' };
+/**
+ * English text gives a term's Korean in brackets, and the Korean is the more exact of the two. It
+ * decides which term the English before it opens, and is marked itself where that English is
+ * a paraphrase.
+ */
+function createEnglishReader(terms: readonly Term[]): WordingReader {
+  const readEnglish = createWordingReader(terms, 'en');
+  const readKorean = createWordingReader(terms, 'ko');
+  return (folded, position) => {
+    const english = readEnglish(folded, position);
+    if (!english) return readKorean(folded, position);
+    if (!folded.startsWith(' (', english.end)) return english;
+    return { ...english, term: readKorean(folded, english.end + 2)?.term ?? english.term };
+  };
+}
+
+function usesIn(text: string, read: WordingReader): Use[] {
+  const folded = foldCase(text);
+  const uses: Use[] = [];
+  let end = 0;
+  for (const { index } of folded.matchAll(/[a-z가-힣][a-z가-힣-]*/g)) {
+    const use = index < end ? undefined : read(folded, index);
+    if (!use) continue;
+    uses.push(use);
+    end = use.end;
+  }
+  return uses;
+}
 
 export function createTermFinder(terms: readonly Term[], language: Language): TermFinder {
-  const wordings = new Map<string, Term | null>();
-  for (const term of terms) {
-    for (const form of term.forms?.[language] ?? [term.name[language]])
-      wordings.set(form.toLowerCase(), term);
-    for (const lookalike of term.lookalikes?.[language] ?? [])
-      wordings.set(lookalike.toLowerCase(), null);
-  }
-  const longestFirst = [...wordings.keys()]
-    .sort((a, b) => b.length - a.length)
-    .map((wording) => wording.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
-  const pattern = new RegExp(
-    `(?<![a-z가-힣-])(${longestFirst.join('|')})${WORD_END[language]}`,
-    'gi'
-  );
-
-  const termOf = ([, wording = '']: RegExpMatchArray): Term | null | undefined =>
-    wordings.get(wording.toLowerCase());
+  const read = language === 'en' ? createEnglishReader(terms) : createWordingReader(terms, 'ko');
 
   return (text, earlier = '') => {
-    const marked = new Set(Array.from(earlier.matchAll(pattern), termOf));
+    const marked = new Set(usesIn(earlier, read).map(({ term }) => term));
     const passages: Passage[] = [];
     let position = 0;
-    for (const match of text.matchAll(pattern)) {
-      const term = termOf(match);
+    for (const { term, start, end } of usesIn(text, read)) {
       if (!term || marked.has(term)) continue;
       marked.add(term);
-      passages.push({ text: text.slice(position, match.index) }, { text: match[0], term });
-      position = match.index + match[0].length;
+      passages.push({ text: text.slice(position, start) }, { text: text.slice(start, end), term });
+      position = end;
     }
     return [...passages, { text: text.slice(position) }];
   };
