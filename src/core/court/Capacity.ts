@@ -35,7 +35,8 @@ export const LARGEST_HEARING_BYTES =
 
 const measured = new WeakMap<object, number>();
 
-function bytesOf(record: TrialSession | Report): number {
+/** Remembered for each record, since records never change in place. */
+export function bytesOf(record: TrialSession | Report): number {
   const bytes = measured.get(record) ?? new TextEncoder().encode(JSON.stringify(record)).length;
   measured.set(record, bytes);
   return bytes;

@@ -1,5 +1,5 @@
 export { dueCall, requestOf, settleCall, type JudgeAnswer, type JudgeCall } from './Calls';
-export { hasRoomForHearing, hasRoomForReport } from './Capacity';
+export { bytesOf, hasRoomForHearing, hasRoomForReport } from './Capacity';
 export { findCaseNumbers, indexRulings, splitCitations, type CitedPassage } from './Citations';
 export {
   atSeat,

@@ -5,6 +5,7 @@ import { useSyncExternalStore } from 'react';
 import { z } from 'zod/v3';
 
 import {
+  bytesOf,
   findDraft,
   hasRoomForHearing,
   listHearings,
@@ -57,6 +58,11 @@ export const sessionsReady = ready;
 
 const { getState, subscribe } = useStore;
 const allRecords = (): Readonly<Record<string, TrialSession>> => getState().records;
+
+// Measured ahead and one at a time, so that the tap that starts a brief has no megabytes to count.
+void ready.then(() => {
+  for (const session of Object.values(allRecords())) setTimeout(() => bytesOf(session));
+});
 
 export function useSessionsLoaded(): boolean {
   return useStore((state) => state.loaded);
