@@ -1,5 +1,6 @@
 /** Turns a judge's answers into the evaluation's figures. */
 
+import { findCaseNumbers, indexRulings } from '@core/court/Citations';
 import type { Precedent } from '@core/models/Case';
 import type { TurnResponse, VerdictResponse } from '@core/models/Court';
 
@@ -12,14 +13,6 @@ export interface Sitting {
   verdicts: Record<BriefKind, VerdictResponse | null>;
 }
 
-/** A year, a court's case-type mark and a serial number. Dates and sums of money are not. */
-const CASE_NUMBER =
-  /(?<!\d)(?:\d{4}|\d{2})(?:[가고구][단합정소]|헌[가나라마바]|다카|[나노누다도두마모므스])\d+/g;
-
-function caseNumbersIn(text: string): string[] {
-  return text.match(CASE_NUMBER) ?? [];
-}
-
 export function totalOf(answer: VerdictResponse | null): number | null {
   return answer?.scores ? Object.values(answer.scores).reduce((sum, score) => sum + score) : null;
 }
@@ -30,8 +23,12 @@ function share(outcomes: boolean[]): string {
 
 /** For each citation in the sitting, whether it is of a ruling that the case does not list. */
 function unverifiedCitations({ precedents, opening, verdicts }: Sitting): boolean[] {
-  const listed = precedents.flatMap(({ caseNumber }) => caseNumbersIn(caseNumber));
-  return caseNumbersIn(JSON.stringify([opening, verdicts])).map((cited) => !listed.includes(cited));
+  const listed = indexRulings(precedents);
+  const texts = Object.values(verdicts).flatMap((answer) => [
+    answer?.verdict,
+    ...Object.values(answer?.feedback ?? {}),
+  ]);
+  return findCaseNumbers([opening?.text, ...texts].join('\n')).map((cited) => !listed.has(cited));
 }
 
 /** For each sitting in which both briefs were scored, whether the strong one scored higher. */

@@ -16,6 +16,10 @@ const TODAY = sql<string>`(now() at time zone 'Asia/Seoul')::date`;
 // pg would turn a bare date into a Date at midnight in the process's own time zone.
 const DAY_AS_TEXT = sql<string>`to_char(day, 'YYYY-MM-DD')`.as('day');
 
+// Every call queues for today's row, and a normal commit would keep it locked until the disk had
+// flushed. The price is that a crash of PostgreSQL itself can forget the last 0.6 seconds' calls.
+const WITHOUT_WAITING_FOR_DISK = sql`set_config('synchronous_commit', 'off', true)`.as('commit');
+
 /**
  * Takes one call from today's budget, and returns the day it was charged to, or null if the budget
  * is spent. Checking and counting are one statement, so that instances cannot race past the limit.
@@ -30,7 +34,7 @@ export async function reserveCall(db: Database, budget: number): Promise<string 
         .doUpdateSet((eb) => ({ calls: eb('judge_usage.calls', '+', 1) }))
         .where('judge_usage.calls', '<', budget)
     )
-    .returning(DAY_AS_TEXT)
+    .returning([DAY_AS_TEXT, WITHOUT_WAITING_FOR_DISK])
     .executeTakeFirst();
   return row?.day ?? null;
 }
