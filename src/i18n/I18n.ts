@@ -6,19 +6,20 @@ import { Platform } from 'react-native';
 
 import type { Language } from '@core/models/Text';
 
-import { en } from './en';
-import { ko } from './ko';
+import * as en from './en';
+import type * as laterEn from './en/Later';
+import * as ko from './ko';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en & typeof laterEn };
   }
 }
 
-const i18n = createInstance();
+export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en }, ko: { translation: ko } },
+  resources: { en: { translation: { ...en } }, ko: { translation: { ...ko } } },
   lng: 'en',
   initAsync: false,
   // Strings go into Text elements, never into markup.

@@ -3,6 +3,8 @@
  * It is one chunk because Metro loads whatever two chunks share before the first screen.
  */
 
+import '@i18n/LaterStrings';
+
 export { EdgeSwipe } from './EdgeSwipe';
 export {
   CaseFileWrapper as CaseFile,

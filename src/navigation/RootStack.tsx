@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { useWords } from '@i18n/useWords';
-import { useAdActive } from '@state/Ads';
+import { useAdActive } from '@state/AdActive';
 import { colors } from '@styles/theme';
 
 import { LaterBackground, LaterScreen, prefetch } from './Later';

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { CrashGuard, useBelowFold } from '@components/common';
-import { useAdActive } from '@state/Ads';
+import { useAdActive } from '@state/AdActive';
 
 import { useLater } from './Later';
 

@@ -4,15 +4,14 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 
 import { speak } from '@i18n/I18n';
-import { adsReady } from '@state/Ads';
-import { progressReady } from '@state/CaseProgress';
+import { caseProgress } from '@state/CaseProgress';
 import { preferencesReady, usePreferredLanguage } from '@state/Preferences';
 import { loadFonts } from '@styles/Fonts';
 
 void preventAutoHideAsync();
 
 // Settled, not fulfilled: without its font the app is still usable.
-const prepared = Promise.allSettled([loadFonts(), preferencesReady, progressReady, adsReady]);
+const prepared = Promise.allSettled([loadFonts(), preferencesReady, caseProgress.ready]);
 
 export function Startup({ children }: { children: ReactNode }): ReactNode {
   const [ready, setReady] = useState(false);

@@ -60,7 +60,7 @@ export function HomeScreen({
                 </Heading>
               </Stack>
               <Tappable
-                aria-label={t('settings.title')}
+                aria-label={t('home.settings')}
                 onPress={on.onOpenSettings}
                 style={styles.settings}
                 testID="open-settings"

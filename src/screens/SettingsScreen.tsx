@@ -49,7 +49,7 @@ export function SettingsScreen({
   const { t, language } = useWords();
   const [erasing, setErasing] = useState<'asking' | 'failed' | null>(null);
   return (
-    <Screen title={t('settings.title')} onBack={onBack} testID="settings-screen">
+    <Screen title={t('home.settings')} onBack={onBack} testID="settings-screen">
       <ScrollBody gap="md">
         <Card>
           <Heading>{t('common.language')}</Heading>

@@ -1,12 +1,12 @@
 /** Shows the ads that are due, and tells the rest of the app while one is on screen. */
 
 import { z } from 'zod/v3';
-import { create } from 'zustand';
 
 import { countEndingView, isEndingAdDue, isWaitAdDue, NO_ADS_YET, stampShown } from '@core/ads';
 import type { AdState } from '@core/models/Ads';
 import type { AdSlot } from '@services/AdSlot';
 
+import { useAdActive } from './AdActive';
 import { createCollection } from './Collection';
 import { useConnection } from './Connection';
 
@@ -17,11 +17,6 @@ const { store, ready, update } = createCollection<AdState>({
     lastInterstitialAt: z.string().datetime().nullable(),
   }),
 });
-
-export const adsReady = ready;
-
-/** While true, nothing goes back, and what the ad stands before stays hidden. */
-export const useAdActive = create(() => false);
 
 const pacing = (): AdState => store.getState().records.pacing ?? NO_ADS_YET;
 
@@ -50,5 +45,6 @@ export async function offerWaitAd(
   slot: AdSlot | undefined,
   shownInThisHearing: boolean
 ): Promise<boolean> {
+  await ready;
   return isWaitAdDue(pacing(), new Date(), shownInThisHearing) && show(slot);
 }

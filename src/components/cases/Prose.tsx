@@ -1,16 +1,8 @@
 /** Story text in which a legal term can be tapped for its meaning. */
 
 import { createContext, use, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import {
-  AppText,
-  Button,
-  Dialog,
-  keyboardPress,
-  Stack,
-  type AppTextProps,
-} from '@components/common';
+import { AppText, Button, Dialog, InlineLink, Stack, type AppTextProps } from '@components/common';
 import type { Passage, TermFinder } from '@core/glossary';
 import type { StatuteRef } from '@core/models/Case';
 import type { Term } from '@core/models/Glossary';
@@ -59,22 +51,16 @@ export function Prose({ text, after = '', size = 'story', testID }: ProseProps):
 
   const draw = ({ text: words, term }: Passage, index: number): ReactElement | string => {
     if (!term) return words;
-    const open = (): void => setOpened(term);
-    // A link, since a button cannot flow inside a line or keep a Korean particle beside it.
     return (
-      <AppText
+      <InlineLink
         key={index}
-        role="link"
         size={size}
-        bold
         color={colors.navy}
-        style={styles.term}
-        onPress={open}
+        onPress={() => setOpened(term)}
         testID="term"
-        {...keyboardPress('link', open)}
       >
         {words}
-      </AppText>
+      </InlineLink>
     );
   };
 
@@ -89,7 +75,3 @@ export function Prose({ text, after = '', size = 'story', testID }: ProseProps):
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  term: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
-});

@@ -5,7 +5,7 @@ export { Button } from './Button';
 export { CrashGuard } from './CrashGuard';
 export { ConfirmDialog, Dialog } from './Dialog';
 export { Icon, type IconName } from './Icon';
-export { keyboardPress } from './KeyboardPress';
+export { InlineLink } from './InlineLink';
 export { LanguageOptions } from './LanguageOptions';
 export { Card, Row, Stack, surfaces } from './Layout';
 export { PhoneLink, SiteLink, TextButton } from './Links';

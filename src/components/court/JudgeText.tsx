@@ -9,7 +9,7 @@ import {
   Banner,
   Button,
   Dialog,
-  keyboardPress,
+  InlineLink,
   Stack,
   type AppTextProps,
 } from '@components/common';
@@ -52,21 +52,16 @@ export function JudgeText({ text, size, color, testID }: JudgeTextProps): ReactE
         </AppText>
       );
     }
-    const open = (): void => setOpened(ruling);
     return (
-      <AppText
+      <InlineLink
         key={index}
-        role="link"
         size={size}
-        bold
         color={colors.confirmed}
-        style={styles.verified}
-        onPress={open}
+        onPress={() => setOpened(ruling)}
         testID="citation"
-        {...keyboardPress('link', open)}
       >
         {words}
-      </AppText>
+      </InlineLink>
     );
   };
 
@@ -97,6 +92,5 @@ export function JudgeText({ text, size, color, testID }: JudgeTextProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  verified: { textDecorationLine: 'underline' },
   unverified: { backgroundColor: colors.endingSoft },
 });

@@ -167,12 +167,6 @@ export const deadlines = {
     title: 'Ask today, and do not guess',
     body: 'Papers that look alike can give as little as 7 days, so this tool gives no date for yours. Follow any date printed on it, and call the sender or legal aid.',
   },
-  discard: {
-    title: 'Leave without saving?',
-    message: 'What you entered here will be lost.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   remove: {
     title: 'Delete this document?',
     message: 'Its dates and note will be removed from this device. This cannot be undone.',

@@ -16,5 +16,6 @@ export const home = {
   courtHint: 'Argue before an AI judge',
   deadlines: 'Deadline Tool',
   deadlinesHint: 'Count the days on a paper you received',
+  settings: 'Settings',
   footer: 'Fictional cases. Not legal advice.',
 };

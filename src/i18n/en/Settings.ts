@@ -1,5 +1,4 @@
 export const settings = {
-  title: 'Settings',
   ai: {
     title: 'How AI is used',
     body: 'The cases and their artwork were drafted with generative AI. In the mock court an AI model plays the judge: its statements, verdicts and scores are labelled, may be wrong, and can be reported. The deadline tool uses no AI.',

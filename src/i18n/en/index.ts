@@ -1,9 +1,6 @@
-import { caseFile } from './CaseFile';
-import { cases } from './Cases';
-import { common } from './Common';
-import { court } from './Court';
-import { deadlines } from './Deadlines';
-import { home } from './Home';
-import { settings } from './Settings';
+/** The strings of the first screens. */
 
-export const en = { caseFile, cases, common, court, deadlines, home, settings };
+export { caseFile } from './CaseFile';
+export { cases } from './Cases';
+export { common } from './Common';
+export { home } from './Home';

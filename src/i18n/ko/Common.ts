@@ -19,6 +19,12 @@ export const common: Translation<typeof english> = {
     body: '인터넷 연결을 확인하고 다시 시도해 주세요.',
   },
   missing: { title: '찾는 내용이 없습니다', body: '삭제되었거나 주소가 잘못되었을 수 있습니다.' },
+  discard: {
+    title: '저장하지 않고 나갈까요?',
+    message: '여기에 입력한 내용이 사라집니다.',
+    confirm: '나가기',
+    cancel: '계속 입력',
+  },
   storage: {
     damaged: '저장된 데이터 일부를 읽지 못해 따로 보관했습니다. 나머지는 그대로 있습니다.',
     unsaved:

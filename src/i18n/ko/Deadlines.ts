@@ -148,12 +148,6 @@ export const deadlines: Translation<typeof english> = {
     title: '짐작하지 말고 오늘 문의하세요',
     body: '비슷해 보이는 서류도 기한이 7일밖에 안 될 수 있어 날짜를 계산해 드리지 않습니다. 서류에 적힌 기한을 따르고, 보낸 기관이나 법률구조공단에 전화해 확인하세요.',
   },
-  discard: {
-    title: '저장하지 않고 나갈까요?',
-    message: '여기에 입력한 내용이 사라집니다.',
-    confirm: '나가기',
-    cancel: '계속 입력',
-  },
   remove: {
     title: '이 서류를 삭제할까요?',
     message: '입력한 날짜와 메모를 이 기기에서 지웁니다. 되돌릴 수 없습니다.',

@@ -18,5 +18,6 @@ export const home: Translation<typeof english> = {
   courtHint: 'AI 판사 앞에서 변론하기',
   deadlines: '기한 계산기',
   deadlinesHint: '받은 서류의 마감일 알아보기',
+  settings: '설정',
   footer: '가상의 사건이며 법률 자문이 아닙니다.',
 };

@@ -2,7 +2,6 @@ import type { settings as english } from '@i18n/en/Settings';
 import type { Translation } from '@i18n/Translation';
 
 export const settings: Translation<typeof english> = {
-  title: '설정',
   ai: {
     title: 'AI를 쓰는 곳',
     body: '사건의 글과 그림은 생성형 AI로 만들었습니다. 모의법정에서는 AI 모델이 판사를 맡습니다. 그 발언과 판결, 점수에는 AI 표시가 붙고, 틀릴 수 있으며, 바로 신고할 수 있습니다. 기한 계산기는 AI를 쓰지 않습니다.',

@@ -9,8 +9,10 @@ import type { RouteProps } from '@navigation/types';
 import { CaseFileScreen } from '@screens/CaseFileScreen';
 import { CasePlayScreen } from '@screens/CasePlayScreen';
 import { EndingScreen } from '@screens/EndingScreen';
-import { useAdActive, viewEnding } from '@state/Ads';
-import { choose, playFrom, runToPlay, useCaseProgress } from '@state/CaseProgress';
+import { useAdActive } from '@state/AdActive';
+import { viewEnding } from '@state/Ads';
+import { useCaseProgress } from '@state/CaseProgress';
+import { choose, playFrom, runToPlay } from '@state/Runs';
 import { useServices } from '@state/Services';
 
 import { MissingRoute, WaitingRoute } from './Loaded';

@@ -9,7 +9,8 @@ import type { Story } from '@core/models/Case';
 import type { PathStep } from '@core/models/Run';
 import { useWords } from '@i18n/useWords';
 import { CASE_PATHS } from '@navigation/routes/CaseRoutes';
-import { playFrom, useCaseProgress } from '@state/CaseProgress';
+import { useCaseProgress } from '@state/CaseProgress';
+import { playFrom } from '@state/Runs';
 
 export interface ReplayProps {
   story: Story;

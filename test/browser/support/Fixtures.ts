@@ -3,6 +3,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import type { Controls } from '@dev/Controls';
+import { storedEntries } from '@scripts/browser/Stored';
 
 export interface OpenOptions {
   controls?: Partial<Controls>;
@@ -27,12 +28,7 @@ export class AppDriver {
       aiConsent: false,
       ...preferences,
     };
-    const stored = Object.entries({ ...(user && { 'preferences/user': user }), ...records }).map(
-      ([key, data]) => [
-        `casefork/${key}`,
-        typeof data === 'string' ? data : JSON.stringify({ version: 1, data }),
-      ]
-    );
+    const stored = storedEntries({ ...(user && { 'preferences/user': user }), ...records });
     await this.page.addInitScript(
       ({ chosen, entries }) => {
         // Unless a test starts a server, its address is the site's own, under a path to intercept.
@@ -43,8 +39,9 @@ export class AppDriver {
           ...chosen,
         };
         if (location.protocol !== 'http:' || localStorage.getItem('seeded')) return;
-        for (const [key, value] of [...entries, ['seeded', 'yes']])
-          localStorage.setItem(key, value);
+        for (const { name, value } of entries) localStorage.setItem(name, value);
+        localStorage.setItem('seeded', 'yes');
+        localStorage.setItem(key, value);
       },
       { chosen: controls, entries: stored }
     );

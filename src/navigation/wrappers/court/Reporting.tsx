@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { AiAnswer, ReportDesk } from '@components/court/AiLabels';
 import { ReportSheet } from '@components/court/ReportSheet';
-import { LeaveGuard } from '@navigation/wrappers/deadlines/LeaveGuard';
+import { LeaveGuard } from '@navigation/wrappers/LeaveGuard';
 import { useConnection } from '@state/Connection';
 import { queueReport, useReports } from '@state/court';
 

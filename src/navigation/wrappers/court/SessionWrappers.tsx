@@ -11,7 +11,7 @@ import { WaitingRoute } from '@navigation/wrappers/Loaded';
 import { BriefEditorScreen } from '@screens/BriefEditorScreen';
 import { HearingScreen } from '@screens/HearingScreen';
 import { VerdictScreen } from '@screens/VerdictScreen';
-import { useAdActive } from '@state/Ads';
+import { useAdActive } from '@state/AdActive';
 import { saveDraft, useCall, useHasSubmitted, useHearings, type CallState } from '@state/court';
 
 import { Reporting } from './Reporting';

@@ -13,7 +13,7 @@ import { DeadlineListScreen } from '@screens/DeadlineListScreen';
 import { DeadlineResultScreen } from '@screens/DeadlineResultScreen';
 import { deleteMatter, saveMatter, useSchedules, useToday } from '@state/deadlines';
 
-import { LeaveGuard } from './LeaveGuard';
+import { LeaveGuard } from '@navigation/wrappers/LeaveGuard';
 
 export function NearestDeadline(): ReactElement {
   const today = useToday();

@@ -24,10 +24,10 @@ export function LeaveGuard({ active }: { active: boolean }): ReactElement | null
   return (
     <ConfirmDialog
       destructive
-      title={t('deadlines.discard.title')}
-      message={t('deadlines.discard.message')}
-      confirmLabel={t('deadlines.discard.confirm')}
-      cancelLabel={t('deadlines.discard.cancel')}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
       onConfirm={() => {
         setHeld(undefined);
         navigation.dispatch(held);

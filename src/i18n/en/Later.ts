@@ -1,0 +1,5 @@
+/** The strings that load with the later screens. */
+
+export { court } from './Court';
+export { deadlines } from './Deadlines';
+export { settings } from './Settings';
