@@ -11,19 +11,12 @@ export type StoredReport = Selectable<ReportsTable>;
 
 /** A report whose id is already stored changes nothing, so a resend is harmless. */
 export async function storeReport(db: Database, report: ReportRequest): Promise<void> {
-  await db
-    .insertInto('reports')
-    .values({
-      id: report.id ?? randomUUID(),
-      session_id: report.sessionId,
-      turn_index: report.turnIndex,
-      reason: report.reason,
-      note: report.note,
-      setup_id: report.setupId ?? null,
-      answer: report.answer ?? null,
-    })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .execute();
+  const { id = randomUUID(), sessionId, turnIndex, reason, note, setupId, answer } = report;
+  // Plain SQL, since this is the busiest route and the query builder is slow beside one insert.
+  await sql`
+    insert into reports (id, session_id, turn_index, reason, note, setup_id, answer)
+    values (${id}, ${sessionId}, ${turnIndex}, ${reason}, ${note}, ${setupId}, ${answer})
+    on conflict (id) do nothing`.execute(db);
 }
 
 /** Newest first. */

@@ -17,5 +17,5 @@ export interface ThrowAwayDatabase {
 export async function createThrowAwayDatabase(): Promise<ThrowAwayDatabase> {
   const url = withDatabaseName(devDatabaseUrl(), `casefork_test_${randomBytes(6).toString('hex')}`);
   await createDatabaseIfMissing(url);
-  return { url, drop: () => administer(url, (name) => `drop database ${name} with (force)`) };
+  return { url, drop: () => administer(url, (name) => `drop database ${name}`) };
 }
