@@ -30,6 +30,8 @@ module.exports = ({ projectRoot }) => {
       allowBackup: false,
       adaptiveIcon: { foregroundImage: file('assets/mark.png'), backgroundColor: NAVY },
       blockedPermissions: [
+        // NetInfo asks for this to name the Wi-Fi network, and does without it.
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -86,6 +86,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Its one job is to decide when modules run, which an import cannot do.
+  {
+    files: ['src/navigation/LaterChunk.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: globals.jest } },
 ]);

@@ -35,6 +35,8 @@ module.exports = {
       testMatch: ['<rootDir>/src/!(core)/**/*.test.{ts,tsx}'],
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
+      // In the app these arrive with the later chunk, before any screen that uses them.
+      setupFilesAfterEnv: ['<rootDir>/src/i18n/LaterStrings.ts'],
       transformIgnorePatterns: [
         '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|pretendard))',
         '/node_modules/react-native-reanimated/plugin/',

@@ -2,12 +2,12 @@
 
 import type { Language } from '@core/models/Text';
 
-const NUMBER = new Intl.NumberFormat('en');
 const DATE_LOCALES = { ko: 'ko-KR', en: 'en-GB' } as const;
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
+/** For whole numbers. Not Intl.NumberFormat, whose first use holds the first screen up by 100 ms. */
 export function formatNumber(value: number): string {
-  return NUMBER.format(value);
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 export function formatWon(amount: number): string {

@@ -1,18 +1,26 @@
 /** The app's strings, and the language by which bundled text is picked: `title[language]`. */
 
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
 
 import type { Language } from '@core/models/Text';
 
-import './I18n';
+import { i18n } from './I18n';
 
 export interface Words {
   t: TFunction;
   language: Language;
 }
 
-export function useWords(): Words {
-  const { t, i18n } = useTranslation();
-  return { t, language: i18n.language as Language };
+function wordsIn(language: Language): Words {
+  return { t: i18n.getFixedT(language), language };
+}
+
+// Not react-i18next, whose hook copies the i18next instance for every component that mounts.
+export const useWords = create(() => wordsIn('en'));
+
+export function speak(language: Language): void {
+  useWords.setState(wordsIn(language));
+  if (Platform.OS === 'web') document.documentElement.lang = language;
 }

@@ -11,7 +11,7 @@ import { Loaded } from './wrappers/Loaded';
 
 type LaterScreens = typeof import('./LaterScreens');
 
-const later = defer(() => import('./LaterScreens'));
+const later = defer(async () => (await import('./LaterChunk')).runLaterScreens());
 
 /** One part at a time, so that taps get through in between. After it the app needs no network. */
 export async function prefetch(): Promise<void> {

@@ -1,9 +1,4 @@
-/**
- * Everything that Home and the case list do not need, each route's wrapper under the route's name.
- * It is one chunk because Metro loads whatever two chunks share before the first screen.
- */
-
-import '@i18n/LaterStrings';
+/** Everything that Home and the case list do not need, each wrapper under its route's name. */
 
 export { EdgeSwipe } from './EdgeSwipe';
 export {

@@ -3,7 +3,7 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 
-import { speak } from '@i18n/I18n';
+import { speak } from '@i18n/useWords';
 import { caseProgress } from '@state/CaseProgress';
 import { preferencesReady, usePreferredLanguage } from '@state/Preferences';
 import { loadFonts } from '@styles/Fonts';

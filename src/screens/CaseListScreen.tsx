@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { CaseCard } from '@components/cases/CaseCard';
 import { Screen, ScrollBody, useBelowFold } from '@components/common';
-import { countAllFound } from '@core/cases';
+import { tallyEndings } from '@core/cases';
 import type { CaseListing } from '@core/models/Run';
 import { useWords } from '@i18n/useWords';
 
@@ -28,7 +28,7 @@ export function CaseListScreen({
   return (
     <Screen
       title={t('home.cases')}
-      subtitle={t('cases.totalFound', { count: countAllFound(listings) })}
+      subtitle={t('cases.found', tallyEndings(listings))}
       onBack={onBack}
       testID="cases-screen"
     >

@@ -1,16 +1,25 @@
 /** One scene of a run: the meters, what just happened, the scene, its exhibit and four choices. */
 
-import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useDeferredValue, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { Arrival } from '@components/cases/Arrival';
-import { ChoiceList } from '@components/cases/ChoiceList';
+import { ChoiceList, type ChoiceListProps } from '@components/cases/ChoiceList';
 import { ChoiceResult } from '@components/cases/ChoiceResult';
 import { ExhibitView } from '@components/cases/ExhibitView';
 import { MeterBar } from '@components/cases/MeterBar';
 import { dayPhrase } from '@components/cases/Phrases';
 import { Prose } from '@components/cases/Prose';
-import { Badge, Banner, ConfirmDialog, Heading, Screen, ScrollBody } from '@components/common';
+import {
+  Badge,
+  Banner,
+  ConfirmDialog,
+  Heading,
+  Screen,
+  ScrollBody,
+  Stack,
+  useBelowFold,
+} from '@components/common';
 import type { Trail } from '@core/cases';
 import type { Story } from '@core/models/Case';
 import type { PathStep } from '@core/models/Run';
@@ -24,6 +33,17 @@ export interface CasePlayScreenProps {
   onChoose: (step: PathStep) => void;
   onRestart: () => void;
   onBack: () => void;
+}
+
+function Decision({ scene, onChoose }: ChoiceListProps): ReactElement {
+  const { t } = useWords();
+  return (
+    <Stack gap="md">
+      {scene.exhibit && <ExhibitView exhibit={scene.exhibit} />}
+      {scene.aiDrafted && <Badge tone="ai" label={t('cases.aiScene')} />}
+      <ChoiceList scene={scene} onChoose={onChoose} />
+    </Stack>
+  );
 }
 
 export function CasePlayScreen({
@@ -41,6 +61,10 @@ export function CasePlayScreen({
   const lastChoice = trail.steps.at(-1)?.choice;
   const day = dayPhrase(words, trail.meters);
 
+  // A new scene's words are drawn first. Its meters, exhibit and choices follow in the next frames.
+  const settled = useDeferredValue(trail);
+  const belowFold = useBelowFold();
+
   const body = useRef<ScrollView>(null);
   useLayoutEffect(() => body.current?.scrollTo({ y: 0, animated: false }), [scene]);
 
@@ -56,7 +80,7 @@ export function CasePlayScreen({
       }}
       testID="play-screen"
     >
-      <MeterBar story={story} trail={trail} />
+      <MeterBar story={story} trail={settled} />
       <ScrollBody ref={body} gap="md">
         {revised && <Banner message={t('cases.play.updated')} testID="story-revised" />}
         {!lastChoice && story.def.contentNote && (
@@ -68,10 +92,12 @@ export function CasePlayScreen({
             {scene.title[language]}
           </Heading>
           <Prose text={scene.text[language]} testID="scene-text" />
-          {scene.exhibit && <ExhibitView exhibit={scene.exhibit} />}
-          {scene.aiDrafted && <Badge tone="ai" label={t('cases.aiScene')} />}
         </Arrival>
-        <ChoiceList scene={scene} onChoose={onChoose} />
+        {belowFold && (
+          <Stack style={settled.node !== scene && styles.stale}>
+            <Decision scene={settled.node} onChoose={onChoose} />
+          </Stack>
+        )}
       </ScrollBody>
       {restarting && (
         <ConfirmDialog
@@ -89,3 +115,5 @@ export function CasePlayScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ stale: { opacity: 0 } });

@@ -17,7 +17,7 @@ import {
 import { ContinueCard } from '@components/home/ContinueCard';
 import { DisclaimerCard } from '@components/home/DisclaimerCard';
 import { EntryCard } from '@components/home/EntryCard';
-import { countAllFound, latestUnderWay } from '@core/cases';
+import { tallyEndings, latestUnderWay } from '@core/cases';
 import type { CaseListing } from '@core/models/Run';
 import type { Language } from '@core/models/Text';
 import { useWords } from '@i18n/useWords';
@@ -46,7 +46,7 @@ export function HomeScreen({
   const { t } = useWords();
   const insets = useSafeAreaInsets();
   const underWay = latestUnderWay(listings);
-  const tally = `${t('home.caseCount', { count: listings.length })} · ${t('cases.totalFound', { count: countAllFound(listings) })}`;
+  const tally = `${t('home.caseCount', { total: listings.length })} · ${t('cases.found', tallyEndings(listings))}`;
   return (
     <Stack fill style={[styles.navy, { paddingTop: insets.top }]} testID="home-screen">
       <ScrollView style={styles.page} contentContainerStyle={{ paddingBottom: insets.bottom }}>

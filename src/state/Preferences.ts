@@ -1,11 +1,11 @@
 /** What the user has chosen or agreed to. */
 
-import { useLocales } from 'expo-localization';
 import { z } from 'zod/v3';
 
 import { LANGUAGES, type Language } from '@core/models/Text';
 
 import { createCollection } from './Collection';
+import { useDeviceLanguages } from './DeviceLanguages';
 
 const schema = z.object({
   /** Null follows the device. */
@@ -33,8 +33,8 @@ export function setPreferences(changes: Partial<Preferences>): Promise<boolean> 
 /** The user's choice, or else the first of the device's languages that the app speaks. */
 export function usePreferredLanguage(): Language {
   const { language } = usePreferences();
-  const spoken = useLocales().flatMap(({ languageCode }) =>
-    LANGUAGES.filter((known) => known === languageCode)
+  const spoken = useDeviceLanguages().flatMap((tag) =>
+    LANGUAGES.filter((known) => known === tag.split('-')[0])
   );
   return language ?? spoken[0] ?? 'en';
 }

@@ -1,5 +1,6 @@
-/** Pretendard on phones, loaded from the bundle while the splash screen shows. */
+/** Pretendard and the icons on phones, loaded from the bundle while the splash screen shows. */
 
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import bold from 'pretendard/dist/public/static/Pretendard-Bold.otf';
 import regular from 'pretendard/dist/public/static/Pretendard-Regular.otf';
@@ -11,5 +12,5 @@ export const fonts: Record<'regular' | 'bold', TextStyle> = {
 };
 
 export function loadFonts(): Promise<void> {
-  return loadAsync({ 'Pretendard-Regular': regular, 'Pretendard-Bold': bold });
+  return loadAsync({ 'Pretendard-Regular': regular, 'Pretendard-Bold': bold, ...Ionicons.font });
 }

@@ -1,5 +1,6 @@
 /** Pretendard in a browser, which fetches the whole font only for a letter that the subset lacks. */
 
+import Ionicons from '@expo/vector-icons/Ionicons';
 import boldSubset from 'pretendard/dist/web/static/woff2-subset/Pretendard-Bold.subset.woff2';
 import regularSubset from 'pretendard/dist/web/static/woff2-subset/Pretendard-Regular.subset.woff2';
 import boldWhole from 'pretendard/dist/web/static/woff2/Pretendard-Bold.woff2';
@@ -24,6 +25,8 @@ const FACES = [
 
 /** Resolves at once: text shows in the system's font until Pretendard arrives. */
 export async function loadFonts(): Promise<void> {
+  // A slow font makes this reject, and still shows once it arrives.
+  Ionicons.loadFont().catch(() => undefined);
   for (const [family, weight, address] of FACES) {
     document.fonts.add(new FontFace(family, `url("${address}")`, { weight, display: 'swap' }));
   }

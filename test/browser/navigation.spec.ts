@@ -85,7 +85,7 @@ test('an address that names nothing, or an ending not found, shows nothing of it
 });
 
 test('a part that failed to load says so, and loads on Retry', async ({ app, page }) => {
-  await page.route('**/LaterScreens-*.js', (route) => route.abort());
+  await page.route('**/LaterChunk-*.js', (route) => route.abort());
   await app.open('/settings');
   await expect(app.id('unloaded')).toBeVisible();
   await page.unrouteAll();

@@ -42,6 +42,6 @@ test('erasing asks first, then leaves a fresh install', async ({ app, page }) =>
   await app.id('erase').click();
   await app.id('confirm-yes').click();
   await expect(app.id('disclaimer')).toBeVisible();
-  await expect(app.id('entry-cases')).toContainText('0 endings found');
+  await expect(app.id('entry-cases')).toContainText('endings found 0/');
   expect(await storedKeys()).toEqual([]);
 });

@@ -25,7 +25,7 @@ test('an unreadable save is reported, and every other record survives', async ({
     records: { ...played(scam, toBest), 'cases/stalking': '{"version":1,"data":{"ru' },
   });
   await expect(app.id('storage-notice')).toContainText('could not be read');
-  await expect(app.id('entry-cases')).toContainText('1 ending found');
+  await expect(app.id('entry-cases')).toContainText('endings found 1/');
   await inspect(page, 'unreadable-en');
   await app.id('storage-notice').getByRole('button').click();
   await expect(app.id('storage-notice')).toHaveCount(0);

@@ -64,10 +64,11 @@ export function layOutMap(map: CaseMap, width: number, fontScale: number): MapLa
   const unseen = { width: UNSEEN_SIDE * scale, height: UNSEEN_SIDE * scale };
 
   const graph = new graphlib.Graph();
-  graph.setGraph({ nodesep: GAP, edgesep: GAP });
+  graph.setGraph({ nodesep: GAP, edgesep: GAP, ranker: 'tight-tree' });
   for (const stop of map.stops) graph.setNode(stop.id, { ...stop, ...(stop.node ? seen : unseen) });
   for (const { from, to } of skeletonOf(map)) graph.setEdge(from, to, {});
-  layout(graph);
+  // Wrapping a rank undoes what a search for fewer crossings would gain.
+  layout(graph, { disableOptimalOrderHeuristic: true });
 
   const ranked = map.stops
     .map(({ id }): PlacedStop => graph.node(id))

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Tappable } from '@components/common';
+import { AppText, Icon, Tappable } from '@components/common';
 import type { MapStop } from '@core/cases';
 import type { StoryNode } from '@core/models/Case';
 import { useWords } from '@i18n/useWords';
@@ -25,8 +25,6 @@ export const STOP_LOOKS = {
     fill: { backgroundColor: colors.endingSoft, borderColor: colors.ending },
   },
 } as const;
-
-export const DECISIVE_MARK = '◆';
 
 export interface MapStopBoxProps {
   stop: MapStop;
@@ -59,9 +57,7 @@ export function MapStopBox({ stop, leadsTo, onOpen }: MapStopBoxProps): ReactEle
   const ended = node.endingId !== null;
   const { ink, fill } =
     STOP_LOOKS[ended ? 'ending' : decisive ? 'decisive' : onLatestPath ? 'latest' : 'seen'];
-  const caption = [ended && `${node.bestRank} ·`, decisive && DECISIVE_MARK, nameOf(stop)]
-    .filter(Boolean)
-    .join(' ');
+  const caption = [ended && `${node.bestRank} ·`, nameOf(stop)].filter(Boolean).join(' ');
   const spoken = [
     caption,
     ended && t('caseFile.map.ending'),
@@ -77,6 +73,11 @@ export function MapStopBox({ stop, leadsTo, onOpen }: MapStopBoxProps): ReactEle
       testID={`map-${node.id}`}
     >
       <AppText size="caption" bold={onLatestPath} centered color={ink} style={styles.caption}>
+        {decisive && (
+          <>
+            <Icon name="refresh" size={12} color={ink} />{' '}
+          </>
+        )}
         {caption}
       </AppText>
     </Tappable>

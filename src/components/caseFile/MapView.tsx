@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { AppText, Row, Stack, surfaces } from '@components/common';
+import { AppText, Icon, Row, Stack, surfaces, useBelowFold } from '@components/common';
 import type { CaseMap } from '@core/cases';
 import type { StoryNode } from '@core/models/Case';
 import { useWords } from '@i18n/useWords';
@@ -12,7 +12,7 @@ import { colors, layout, spacing } from '@styles/theme';
 
 import { layOutMap, type PlacedStop } from './MapLayout';
 import { drawLinks } from './MapLinks';
-import { DECISIVE_MARK, MapStopBox, STOP_LOOKS } from './MapStopBox';
+import { MapStopBox, STOP_LOOKS } from './MapStopBox';
 
 function boxOf({ x, y, width, height }: PlacedStop): ViewStyle {
   return { left: x - width / 2, top: y - height / 2, width, minHeight: height };
@@ -27,7 +27,7 @@ function Legend({ map }: { map: CaseMap }): ReactElement {
   const { t } = useWords();
   const keys = [
     ['latest', t('caseFile.map.latest')],
-    ['decisive', `${DECISIVE_MARK} ${t('cases.ending.decisive')}`],
+    ['decisive', t('cases.ending.decisive')],
     ['ending', t('caseFile.map.ending')],
   ] as const;
   return (
@@ -38,7 +38,9 @@ function Legend({ map }: { map: CaseMap }): ReactElement {
       <Row gap="md" wrap style={styles.centred}>
         {keys.map(([look, label]) => (
           <Row key={look} gap="xs">
-            <View style={[styles.swatch, STOP_LOOKS[look].fill]} />
+            <View style={[styles.swatch, STOP_LOOKS[look].fill]}>
+              {look === 'decisive' && <Icon name="refresh" size={12} color={colors.onNavy} />}
+            </View>
             <AppText size="caption" shrink color={colors.textMuted}>
               {label}
             </AppText>
@@ -52,9 +54,11 @@ function Legend({ map }: { map: CaseMap }): ReactElement {
 export function MapView({ map, onOpen }: MapViewProps): ReactElement {
   const { t } = useWords();
   const window = useWindowDimensions();
+  const belowFold = useBelowFold();
   const placed = layOutMap(map, Math.min(window.width, layout.column), window.fontScale);
   const { width, height, stops } = placed;
   const paths = drawLinks(placed, map.links);
+  const drawn = belowFold ? stops : stops.filter(({ y }) => y < window.height);
 
   return (
     <ScrollView>
@@ -66,7 +70,7 @@ export function MapView({ map, onOpen }: MapViewProps): ReactElement {
           <Path d={paths.latest} stroke={colors.navy} strokeWidth={3.5} />
         </Svg>
         <View role="list" aria-label={t('caseFile.tabs.map')} style={StyleSheet.absoluteFill}>
-          {stops.map((stop) => (
+          {drawn.map((stop) => (
             <View key={stop.id} role="listitem" style={[styles.stop, boxOf(stop)]}>
               <MapStopBox
                 stop={stop}
@@ -86,7 +90,14 @@ export function MapView({ map, onOpen }: MapViewProps): ReactElement {
 const styles = StyleSheet.create({
   legend: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   centred: { justifyContent: 'center', rowGap: spacing.xs },
-  swatch: { borderRadius: spacing.xs, borderWidth: 1, height: spacing.md, width: spacing.md },
+  swatch: {
+    alignItems: 'center',
+    borderRadius: spacing.xs,
+    borderWidth: 1,
+    height: spacing.lg,
+    justifyContent: 'center',
+    width: spacing.lg,
+  },
   map: { alignSelf: 'center' },
   stop: { justifyContent: 'center', position: 'absolute' },
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Badge, Icon, Row, Stack, surfaces, Tappable } from '@components/common';
-import { countFound, isFound, standingOf, type Standing } from '@core/cases';
+import { isFound, standingOf, tallyEndings, type Standing } from '@core/cases';
 import type { CaseListing } from '@core/models/Run';
 import { useWords } from '@i18n/useWords';
 import { colors, radius, spacing, type Tone } from '@styles/theme';
@@ -48,10 +48,7 @@ export function CaseCard({ listing, onPlay, onOpenFile }: CaseCardProps): ReactE
                 ))}
               </Row>
               <AppText size="small" shrink color={colors.textMuted}>
-                {t('cases.found', {
-                  found: countFound(def, progress),
-                  total: def.endingIds.length,
-                })}
+                {t('cases.found', tallyEndings([listing]))}
               </AppText>
             </Row>
             <Badge tone={TONES[standing]} label={t(`cases.standing.${standing}`)} />

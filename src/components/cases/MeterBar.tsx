@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { AppText, Row, Stack, surfaces } from '@components/common';
+import { AppText, Icon, Row, Stack, surfaces } from '@components/common';
 import { MAX_EMOTION, shownCost, type Trail } from '@core/cases';
 import type { Story } from '@core/models/Case';
 import { formatNumber } from '@i18n/Format';
@@ -39,14 +39,13 @@ function Delta({
   return (
     <Animated.View style={rising} testID={testID}>
       {asArrow ? (
-        <AppText
+        <View
+          accessible
           role="img"
           aria-label={t(up ? 'cases.meters.angrier' : 'cases.meters.calmer')}
-          size="caption"
-          color={color}
         >
-          {(up ? '▲' : '▼').repeat(Math.abs(change))}
-        </AppText>
+          <Icon name={up ? 'caret-up' : 'caret-down'} size={14} color={color} />
+        </View>
       ) : (
         <AppText size="caption" bold color={color}>
           {up ? '+' : '−'}

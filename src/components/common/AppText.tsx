@@ -32,7 +32,7 @@ export function AppText({
         bold ? styles.bold : styles.regular,
         centered && styles.centered,
         shrink && styles.shrink,
-        { color },
+        inks[color],
         style,
       ]}
       {...text}
@@ -48,6 +48,11 @@ export interface HeadingProps extends AppTextProps {
 export function Heading({ level = 2, ...text }: HeadingProps): ReactElement {
   return <AppText role="heading" aria-level={level} size="heading" bold {...text} />;
 }
+
+/** A registered style for each colour: on the web, an inline one is worked out anew for every text. */
+export const inks = StyleSheet.create(
+  Object.fromEntries(Object.values(colors).map((color) => [color, { color }]))
+);
 
 const styles = StyleSheet.create({
   ...textSizes,

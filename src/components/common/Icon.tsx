@@ -2,8 +2,11 @@
 
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { colors, type Color } from '@styles/theme';
+
+import { inks } from './AppText';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,6 +16,19 @@ export interface IconProps {
   color?: Color;
 }
 
+// The font loads once with the others. The library's component asks after it for every icon drawn.
 export function Icon({ name, size = 20, color = colors.navy }: IconProps): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={color} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, inks[color], { fontSize: size, width: size }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { flexShrink: 0, fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

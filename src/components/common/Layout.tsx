@@ -24,16 +24,23 @@ export interface RowProps extends StackProps {
 
 export function Row({
   gap = 'sm',
+  fill = false,
   wrap = false,
   spread = false,
   style,
-  ...stack
+  ...view
 }: RowProps): ReactElement {
   return (
-    <Stack
-      gap={gap}
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
-      {...stack}
+    <View
+      style={[
+        styles.row,
+        styles[gap],
+        fill && styles.fill,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
+      {...view}
     />
   );
 }

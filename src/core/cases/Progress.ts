@@ -27,10 +27,6 @@ export function isFound(progress: CaseProgress | undefined, endingId: string): b
   return progress?.found.some((found) => found.endingId === endingId) ?? false;
 }
 
-export function countFound(def: CaseDef, progress: CaseProgress | undefined): number {
-  return def.endingIds.filter((endingId) => isFound(progress, endingId)).length;
-}
-
 /** A run that has been opened but has no choice in it yet is nothing to continue or to lose. */
 export function isUnderWay(progress: CaseProgress | undefined): boolean {
   return progress?.run.status === 'active' && progress.run.path.length > 0;
@@ -71,8 +67,11 @@ export function finishedRuns(
   });
 }
 
-export function countAllFound(listings: readonly CaseListing[]): number {
-  return listings.reduce((sum, { def, progress }) => sum + countFound(def, progress), 0);
+export function tallyEndings(listings: readonly CaseListing[]): { found: number; total: number } {
+  const endings = listings.flatMap(({ def, progress }) =>
+    def.endingIds.map((id) => isFound(progress, id))
+  );
+  return { found: endings.filter(Boolean).length, total: endings.length };
 }
 
 export function latestUnderWay(listings: readonly CaseListing[]): CaseListing | undefined {

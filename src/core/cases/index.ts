@@ -10,14 +10,13 @@ export {
 } from './Meters';
 export { repairRun, startRun, takeStep, type RunStamp } from './Play';
 export {
-  countAllFound,
-  countFound,
   finishedRuns,
   isFound,
   isUnderWay,
   latestUnderWay,
   recordRun,
   standingOf,
+  tallyEndings,
   type FinishedRun,
   type Standing,
 } from './Progress';

@@ -1,8 +1,6 @@
 export const cases = {
   aiImage: 'AI-made image',
   aiScene: 'AI-drafted scene',
-  totalFound_one: '{{count}} ending found',
-  totalFound_other: '{{count}} endings found',
   found: 'endings found {{found}}/{{total}}',
   standing: {
     new: 'Not started',
@@ -16,7 +14,7 @@ export const cases = {
     cost: 'Cost',
     elapsed: 'Elapsed',
     days_one: '{{days}} day',
-    days_other: '{{days}} days',
+    days: '{{days}} days',
     angrier: 'angrier',
     calmer: 'calmer',
   },

@@ -1,7 +1,7 @@
 export const deadlines = {
   title: 'Deadline Tool',
   count_one: '{{count}} document',
-  count_other: '{{count}} documents',
+  count: '{{count}} documents',
   add: 'Add a document',
   empty: {
     title: 'No documents yet',
@@ -12,7 +12,7 @@ export const deadlines = {
   next: 'Next: ',
   standing: {
     left_one: '{{count}} day left',
-    left_other: '{{count}} days left',
+    left: '{{count}} days left',
     today: 'Today',
     doubtful: 'May still be open',
     elapsed: 'Elapsed',
@@ -20,11 +20,11 @@ export const deadlines = {
   },
   period: {
     day_one: '{{count}} day',
-    day_other: '{{count}} days',
+    day: '{{count}} days',
     week_one: '{{count}} week',
-    week_other: '{{count}} weeks',
+    week: '{{count}} weeks',
     month_one: '{{count}} month',
-    month_other: '{{count}} months',
+    month: '{{count}} months',
   },
   editor: {
     editTitle: 'Edit document',

@@ -4,7 +4,6 @@ import type { Translation } from '@i18n/Translation';
 export const cases: Translation<typeof english> = {
   aiImage: 'AI 생성 이미지',
   aiScene: 'AI가 쓴 장면',
-  totalFound_other: '찾은 결말 {{count}}개',
   found: '찾은 결말 {{found}}/{{total}}',
   standing: {
     new: '시작 전',
@@ -17,7 +16,7 @@ export const cases: Translation<typeof english> = {
   meters: {
     cost: '비용',
     elapsed: '경과',
-    days_other: '{{days}}일',
+    days: '{{days}}일',
     angrier: '감정이 나빠짐',
     calmer: '감정이 누그러짐',
   },

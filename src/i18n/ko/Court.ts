@@ -40,8 +40,8 @@ export const court: Translation<typeof english> = {
     insertOf: '인용 넣기: {{citation}}',
   },
   length: {
-    short_other: '{{count}}자 이상 더 써 주세요.',
-    long_other: '{{amount}}자를 줄여 주세요.',
+    short: '{{count}}자 이상 더 써 주세요.',
+    long: '{{amount}}자를 줄여 주세요.',
     refused: '글자 수 제한을 크게 넘어 넣지 않았습니다. 더 짧게 나누어 붙여 넣으세요.',
   },
   brief: {
@@ -97,7 +97,7 @@ export const court: Translation<typeof english> = {
     placeholder: '판사에게 답변하기',
     closed: '남은 답변이 없습니다',
     send: '보내기',
-    left_other: '답변 {{count}}번 남음',
+    left: '답변 {{count}}번 남음',
     spent: '답변 {{count}}번을 모두 했습니다. 변론을 마치고 판결을 받으세요.',
     rest: '변론 마치기',
     restTitle: '변론을 마칠까요?',
@@ -105,7 +105,7 @@ export const court: Translation<typeof english> = {
     restUnsent: '입력해 둔 답변은 보내지 않고 지웁니다.',
     keepArguing: '계속 변론하기',
     unavailable: '판사와 연결할 수 없습니다',
-    tries_other: '쓴 글은 모두 저장되어 있습니다. {{count}}번 더 시도할 수 있습니다.',
+    tries: '쓴 글은 모두 저장되어 있습니다. {{count}}번 더 시도할 수 있습니다.',
     interrupted: '판사의 답을 아직 받지 못했습니다',
     interruptedBody: '쓴 글은 모두 저장되어 있습니다. 다시 시도하면 여기서부터 이어집니다.',
     failed: '재판이 중단되었습니다',

@@ -3,7 +3,7 @@ import type { Translation } from '@i18n/Translation';
 
 export const deadlines: Translation<typeof english> = {
   title: '기한 계산기',
-  count_other: '서류 {{count}}건',
+  count: '서류 {{count}}건',
   add: '서류 추가',
   empty: {
     title: '아직 서류가 없습니다',
@@ -12,13 +12,13 @@ export const deadlines: Translation<typeof english> = {
   private: '이 기기에만 저장됩니다. 전송하거나 백업하지 않으므로 새 휴대전화로 옮겨지지 않습니다.',
   next: '다음 기한: ',
   standing: {
-    left_other: '{{count}}일 남음',
+    left: '{{count}}일 남음',
     today: '오늘까지',
     doubtful: '아직 가능할 수 있음',
     elapsed: '기한 지남',
     unlimited: '정해진 기한 없음',
   },
-  period: { day_other: '{{count}}일', week_other: '{{count}}주', month_other: '{{count}}개월' },
+  period: { day: '{{count}}일', week: '{{count}}주', month: '{{count}}개월' },
   editor: {
     editTitle: '서류 수정',
     type: '서류 종류',

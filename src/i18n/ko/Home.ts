@@ -13,7 +13,7 @@ export const home: Translation<typeof english> = {
   },
   continue: '이어 하기',
   cases: '사건',
-  caseCount_other: '사건 {{count}}편',
+  caseCount: '사건 {{total}}편',
   court: '모의법정',
   courtHint: 'AI 판사 앞에서 변론하기',
   deadlines: '기한 계산기',

@@ -19,12 +19,13 @@ import { MissingRoute, WaitingRoute } from './Loaded';
 import { Replay } from './Replay';
 import { WithStory } from './WithStory';
 
-export function CasePlayWrapper({ navigation, route }: RouteProps<'CasePlay'>): ReactElement {
-  const { caseId } = route.params;
+function Play({ story, navigation }: RouteProps<'CasePlay'> & { story: Story }): ReactElement {
+  const caseId = story.def.id;
   const { adSlot } = useServices();
   const progress = useCaseProgress(caseId);
+  const run = runToPlay(story, progress);
 
-  const commit = (story: Story, step: PathStep): void => {
+  const commit = (step: PathStep): void => {
     const taken = choose(story, step);
     if (!taken || taken.run.endingId === null) return;
     navigation.replace('Ending', { caseId, endingId: taken.run.endingId });
@@ -32,20 +33,21 @@ export function CasePlayWrapper({ navigation, route }: RouteProps<'CasePlay'>): 
   };
 
   return (
-    <WithStory caseId={caseId}>
-      {(story) => {
-        const run = runToPlay(story, progress);
-        return (
-          <CasePlayScreen
-            story={story}
-            trail={followPath(story, run.path)}
-            revised={run.id === progress?.run.id && run !== progress.run}
-            onChoose={(step) => commit(story, step)}
-            onRestart={() => playFrom(story, [])}
-            onBack={navigation.goBack}
-          />
-        );
-      }}
+    <CasePlayScreen
+      story={story}
+      trail={followPath(story, run.path)}
+      revised={run.id === progress?.run.id && run !== progress.run}
+      onChoose={commit}
+      onRestart={() => playFrom(story, [])}
+      onBack={navigation.goBack}
+    />
+  );
+}
+
+export function CasePlayWrapper(props: RouteProps<'CasePlay'>): ReactElement {
+  return (
+    <WithStory caseId={props.route.params.caseId}>
+      {(story) => <Play story={story} {...props} />}
     </WithStory>
   );
 }

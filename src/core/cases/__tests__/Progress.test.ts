@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import {
-  countFound,
   finishedRuns,
   followPath,
   latestUnderWay,
@@ -10,6 +9,7 @@ import {
   recordRun,
   standingOf,
   startRun,
+  tallyEndings,
 } from '@core/cases';
 import { progressAfter } from '@scripts/content/Playthroughs';
 import { bundledStory } from '@scripts/content/ReadCase';
@@ -119,6 +119,6 @@ test('a path broken by an update is reported as lost, and its ending stays found
   );
   const progress = after('AAA');
   expect(finishedRuns(updated, progress)).toMatchObject([{ ending: { rank: 1 }, trail: null }]);
-  expect(countFound(updated.def, progress)).toBe(1);
+  expect(tallyEndings([{ def: updated.def, progress }])).toEqual({ found: 1, total: 3 });
   expect(pathTakenTo(updated, progress, 'deep')).toBeNull();
 });
