@@ -1,6 +1,6 @@
 /** Generated stories, each with a finished path through it, for property tests. */
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { followPath } from '@core/cases';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { decisivePoints, followPath, soundMoves, turningPoints } from '@core/cases';
 import { anyFinishedPath, SEEDED } from '@test/builders/Graphs';
