@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Button, Dialog, Field, Options, Tappable } from '@components/common';
+import { Button, Options, Tappable } from '@components/common';
+import { Dialog } from '@components/common/Dialog';
+import { Field } from '@components/common/TextField';
 import { colors, spacing } from '@styles/theme';
 import { JUDGE_MODES } from '@test/judge';
 

@@ -1,12 +1,13 @@
 /** The local `AdSlot`: a full-screen card that stays until it is closed. */
 
 import type { ReactElement } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import { EmptyState } from '@components/common';
 import { useWords } from '@i18n/useWords';
 import type { AdSlot } from '@services/AdSlot';
+import { colors } from '@styles/theme';
 
 import { useControls } from './Controls';
 
@@ -20,6 +21,7 @@ const useOpenAd = create<{ close: (() => void) | null }>(() => ({ close: null })
 export const localAdSlot: AdSlot = {
   async show() {
     if (useControls.getState().ad === 'skipped') return 'skipped';
+    if (Platform.OS !== 'web') Keyboard.dismiss();
     await new Promise<void>((close) => useOpenAd.setState({ close }));
     useOpenAd.setState({ close: null });
     return 'shown';
@@ -30,14 +32,24 @@ export function LocalAd(): ReactElement | null {
   const { t, language } = useWords();
   const { close } = useOpenAd();
   if (!close) return null;
-  return (
+  const card = (
+    <EmptyState
+      icon="megaphone-outline"
+      {...WORDS[language]}
+      action={{ label: t('common.close'), onPress: close, testID: 'ad-close' }}
+      testID="ad"
+    />
+  );
+  // No modal on a phone: an ad often follows a dialog, and iOS drops one that opens as another closes.
+  return Platform.OS === 'web' ? (
     <Modal aria-label={WORDS[language].title} onRequestClose={() => undefined}>
-      <EmptyState
-        icon="megaphone-outline"
-        {...WORDS[language]}
-        action={{ label: t('common.close'), onPress: close, testID: 'ad-close' }}
-        testID="ad"
-      />
+      {card}
     </Modal>
+  ) : (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.cover]}>
+      {card}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ cover: { backgroundColor: colors.surface } });

@@ -3,8 +3,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { useSettled } from '@components/cases/useSettled';
-import { AppText, Button, Screen, ScrollBody, TextField } from '@components/common';
+import { AppText, Button, Screen, ScrollBody } from '@components/common';
+import { TextField } from '@components/common/TextField';
+import { useSettled } from '@components/common/useSettled';
 import { BriefOutline } from '@components/court/BriefOutline';
 import { caseAndSeat, misfitPhrase } from '@components/court/Phrases';
 import { RecordBar } from '@components/court/RecordBar';

@@ -6,8 +6,9 @@ import { Checklist } from '@components/caseFile/Checklist';
 import { EndingShelf } from '@components/caseFile/EndingShelf';
 import { MapView } from '@components/caseFile/MapView';
 import { RulingShelf } from '@components/caseFile/RulingShelf';
-import { Tabs } from '@components/caseFile/Tabs';
-import { AppText, Button, Dialog, Screen, Stack } from '@components/common';
+import { AppText, Screen, Stack } from '@components/common';
+import { NoticeDialog } from '@components/common/Dialog';
+import { Tabs } from '@components/common/Tabs';
 import { finishedRuns, mapOf, pathTakenTo } from '@core/cases';
 import type { Story, StoryNode } from '@core/models/Case';
 import type { CaseProgress, PathStep } from '@core/models/Run';
@@ -62,18 +63,13 @@ export function CaseFileScreen({
         {tab === 'checklist' && <Checklist def={story.def} />}
       </Stack>
       {pathLost && (
-        <Dialog
+        <NoticeDialog
           title={t('caseFile.map.pathLostTitle')}
           onClose={() => setPathLost(false)}
           testID="path-lost"
         >
           <AppText>{t('caseFile.map.pathLost')}</AppText>
-          <Button
-            variant="secondary"
-            label={t('common.close')}
-            onPress={() => setPathLost(false)}
-          />
-        </Dialog>
+        </NoticeDialog>
       )}
     </Screen>
   );

@@ -13,13 +13,13 @@ import { Prose } from '@components/cases/Prose';
 import {
   Badge,
   Banner,
-  ConfirmDialog,
   Heading,
   Screen,
   ScrollBody,
   Stack,
   useBelowFold,
 } from '@components/common';
+import { ConfirmDialog } from '@components/common/Dialog';
 import type { Trail } from '@core/cases';
 import type { Story } from '@core/models/Case';
 import type { PathStep } from '@core/models/Run';

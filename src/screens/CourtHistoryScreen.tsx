@@ -3,7 +3,8 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Banner, bodyColumn, Button, ConfirmDialog, EmptyState, Screen } from '@components/common';
+import { Banner, bodyColumn, Button, EmptyState, Screen } from '@components/common';
+import { ConfirmDialog } from '@components/common/Dialog';
 import type { ReportDesk } from '@components/court/AiLabels';
 import { HearingRow, titleOf } from '@components/court/HearingRow';
 import { hasRoomForHearing, scoreChange } from '@core/court';

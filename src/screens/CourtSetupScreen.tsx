@@ -6,14 +6,13 @@ import {
   Banner,
   Button,
   EmptyState,
-  Heading,
   Options,
   Referral,
   Screen,
   ScrollBody,
-  Stack,
   useBelowFold,
 } from '@components/common';
+import { Section } from '@components/common/Section';
 import { SelectField } from '@components/common/SelectField';
 import { Docket } from '@components/court/Docket';
 import { seatName } from '@components/court/Phrases';
@@ -91,8 +90,7 @@ export function CourtSetupScreen({
           testID="court-case"
         />
         {listing && <Docket listing={listing} trial={trial} number={place + 1} />}
-        <Stack gap="sm">
-          <Heading>{t('court.setup.seat')}</Heading>
+        <Section title={t('court.setup.seat')}>
           <Options
             inline
             label={t('court.setup.seat')}
@@ -105,7 +103,7 @@ export function CourtSetupScreen({
             onChange={onPickRole}
             testID="seat"
           />
-        </Stack>
+        </Section>
         {underWay && (
           <Banner
             tone="turn"

@@ -7,18 +7,19 @@ import {
   Banner,
   Button,
   Card,
-  ConfirmDialog,
   Referral,
   Screen,
   ScrollBody,
   Stack,
   useBelowFold,
 } from '@components/common';
+import { ConfirmDialog } from '@components/common/Dialog';
+import { Section } from '@components/common/Section';
 import { Caution } from '@components/deadlines/Caution';
 import { CountingCard } from '@components/deadlines/CountingCard';
 import { DeadlineChoice } from '@components/deadlines/DeadlineChoice';
 import { DeadlineHero } from '@components/deadlines/DeadlineHero';
-import { Guidance, Relief, Section } from '@components/deadlines/Guidance';
+import { Guidance, Relief } from '@components/deadlines/Guidance';
 import { dayAndMonth } from '@components/deadlines/Phrases';
 import { hasElapsed, leadingDeadline } from '@core/deadlines';
 import type { CalendarDate, HolidayTable, Schedule } from '@core/models/Deadline';

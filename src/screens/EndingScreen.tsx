@@ -1,6 +1,6 @@
 /** A finished run: how it closed, where it turned, what the Supreme Court said, and the whole path. */
 
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { Arrival } from '@components/cases/Arrival';
 import { EndingHero } from '@components/cases/EndingHero';
@@ -9,16 +9,15 @@ import { PathTaken } from '@components/cases/PathTaken';
 import { PrecedentCard } from '@components/cases/PrecedentCard';
 import { SoundMoveCard, TurningPointCard } from '@components/cases/TurningPointCard';
 import {
-  AppText,
   Banner,
   Button,
-  Heading,
+  Note,
   Referral,
   Screen,
   ScrollBody,
-  Stack,
   useBelowFold,
 } from '@components/common';
+import { Section } from '@components/common/Section';
 import {
   decisivePoints,
   precedentsOf,
@@ -30,7 +29,6 @@ import {
 import type { Ending, Story } from '@core/models/Case';
 import type { PathStep } from '@core/models/Run';
 import { useWords } from '@i18n/useWords';
-import { colors } from '@styles/theme';
 
 const SOUND_MOVES_SHOWN = 3;
 
@@ -44,15 +42,6 @@ export interface EndingScreenProps {
   onOpenCourt: () => void;
   onOpenList: () => void;
   onBack: () => void;
-}
-
-function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return (
-    <Stack gap="md">
-      <Heading size="title">{title}</Heading>
-      {children}
-    </Stack>
-  );
 }
 
 function Review({
@@ -72,7 +61,7 @@ function Review({
     <>
       {story.def.rankNote && <Banner message={story.def.rankNote[language]} testID="rank-note" />}
       {points.length > 0 && (
-        <Section title={t('cases.ending.turned')}>
+        <Section large title={t('cases.ending.turned')}>
           {decisivePoints(points).map((point) => (
             <TurningPointCard
               key={point.index}
@@ -84,7 +73,7 @@ function Review({
         </Section>
       )}
       {trail && points.length === 0 && (
-        <Section title={t('cases.ending.gotRight')}>
+        <Section large title={t('cases.ending.gotRight')}>
           {soundMoves(story, trail)
             .slice(0, SOUND_MOVES_SHOWN)
             .sort((a, b) => a.index - b.index)
@@ -93,20 +82,18 @@ function Review({
             ))}
         </Section>
       )}
-      <Section title={t('cases.ending.rulings')}>
+      <Section large title={t('cases.ending.rulings')}>
         {precedentsOf(story, [ending]).map((precedent) => (
           <PrecedentCard key={precedent.id} precedent={precedent} />
         ))}
       </Section>
       {trail && (
-        <Section title={t('cases.ending.path')}>
-          <AppText size="small" color={colors.textMuted}>
-            {t('cases.ending.pathHint')}
-          </AppText>
+        <Section large title={t('cases.ending.path')}>
+          <Note>{t('cases.ending.pathHint')}</Note>
           <PathTaken steps={trail.steps} points={points} onReplay={replayFrom} />
         </Section>
       )}
-      <Section title={t('cases.ending.next')}>
+      <Section large title={t('cases.ending.next')}>
         <Button
           variant={points.length > 0 ? 'secondary' : 'primary'}
           icon="git-network-outline"

@@ -2,7 +2,8 @@
 
 import { useState, type ReactElement } from 'react';
 
-import { AppText, Button, ConfirmDialog, Screen } from '@components/common';
+import { AppText, Button, Screen } from '@components/common';
+import { ConfirmDialog } from '@components/common/Dialog';
 import type { ReportDesk } from '@components/court/AiLabels';
 import { Composer } from '@components/court/Composer';
 import { caseAndSeat } from '@components/court/Phrases';
@@ -148,17 +149,18 @@ export function HearingScreen({
           }
         }
       />
-      {gate.question}
-      {resting && (
-        <ConfirmDialog
-          title={t('court.hearing.restTitle')}
-          message={t(replyDraft.trim() ? 'court.hearing.restUnsent' : 'court.hearing.restBody')}
-          confirmLabel={t('court.hearing.rest')}
-          cancelLabel={t('court.hearing.keepArguing')}
-          onConfirm={rest}
-          onCancel={() => setResting(false)}
-        />
-      )}
+      {/* One place for both, so that consent takes over the modal of the confirmation. */}
+      {gate.question ??
+        (resting && (
+          <ConfirmDialog
+            title={t('court.hearing.restTitle')}
+            message={t(replyDraft.trim() ? 'court.hearing.restUnsent' : 'court.hearing.restBody')}
+            confirmLabel={t('court.hearing.rest')}
+            cancelLabel={t('court.hearing.keepArguing')}
+            onConfirm={rest}
+            onCancel={() => setResting(false)}
+          />
+        ))}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppText,
   Heading,
+  Hero,
   Icon,
   Referral,
   Row,
@@ -50,33 +51,31 @@ export function HomeScreen({
   return (
     <Stack fill style={[styles.navy, { paddingTop: insets.top }]} testID="home-screen">
       <ScrollView style={styles.page} contentContainerStyle={{ paddingBottom: insets.bottom }}>
-        <View style={styles.navy}>
-          <Stack gap="lg" style={[surfaces.column, styles.hero]}>
-            <Row>
-              <Icon name="git-branch-outline" size={26} color={colors.onNavy} />
-              <Stack fill>
-                <Heading level={1} size="title" color={colors.onNavy}>
-                  {t('common.appName')}
-                </Heading>
-              </Stack>
-              <Tappable
-                aria-label={t('home.settings')}
-                onPress={on.onOpenSettings}
-                style={styles.settings}
-                testID="open-settings"
-              >
-                <Icon name="settings-outline" size={22} color={colors.onNavy} />
-              </Tappable>
-            </Row>
-            <AppText size="display" bold color={colors.onNavy}>
-              {t('home.tagline')}
-              {'\n'}
-              <AppText size="display" bold color={colors.onNavyAccent}>
-                {t('home.question')}
-              </AppText>
+        <Hero gap="lg" style={styles.hero}>
+          <Row>
+            <Icon name="git-branch-outline" size={26} color={colors.onNavy} />
+            <Stack fill>
+              <Heading level={1} size="title" color={colors.onNavy}>
+                {t('common.appName')}
+              </Heading>
+            </Stack>
+            <Tappable
+              aria-label={t('home.settings')}
+              onPress={on.onOpenSettings}
+              style={styles.settings}
+              testID="open-settings"
+            >
+              <Icon name="settings-outline" size={22} color={colors.onNavy} />
+            </Tappable>
+          </Row>
+          <AppText size="display" bold color={colors.onNavy}>
+            {t('home.tagline')}
+            {'\n'}
+            <AppText size="display" bold color={colors.onNavyAccent}>
+              {t('home.question')}
             </AppText>
-          </Stack>
-        </View>
+          </AppText>
+        </Hero>
 
         <Stack gap="md" style={[surfaces.column, styles.cards]}>
           {!disclaimerAccepted && (

@@ -3,22 +3,21 @@
 import { useState, type ReactElement } from 'react';
 
 import {
-  AppText,
   Banner,
   Button,
   Card,
-  ConfirmDialog,
   Heading,
   LanguageOptions,
+  Note,
   Referral,
   Screen,
   ScrollBody,
   SiteLink,
 } from '@components/common';
+import { ConfirmDialog } from '@components/common/Dialog';
 import type { Language } from '@core/models/Text';
 import { formatDate } from '@i18n/Format';
 import { useWords } from '@i18n/useWords';
-import { colors } from '@styles/theme';
 
 export interface SettingsScreenProps {
   aiConsent: boolean;
@@ -28,14 +27,6 @@ export interface SettingsScreenProps {
   /** Rejects when the device refuses. */
   onErase: () => Promise<void>;
   onBack: () => void;
-}
-
-function Note({ children }: { children: string }): ReactElement {
-  return (
-    <AppText size="small" color={colors.textMuted}>
-      {children}
-    </AppText>
-  );
 }
 
 export function SettingsScreen({

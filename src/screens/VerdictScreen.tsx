@@ -14,9 +14,10 @@ import {
   ScrollBody,
   useBelowFold,
 } from '@components/common';
+import { NumberedList } from '@components/common/NumberedList';
 import { AiBadge, AiNotice, type ReportDesk } from '@components/court/AiLabels';
 import { JudgeText } from '@components/court/JudgeText';
-import { DoubleRule, paper, Point } from '@components/court/Paper';
+import { DoubleRule, paper } from '@components/court/Paper';
 import { caseAndSeat } from '@components/court/Phrases';
 import { Breakdown, Total } from '@components/court/Scorecard';
 import { ScoreTrend } from '@components/court/ScoreTrend';
@@ -107,11 +108,11 @@ export function VerdictScreen({
             {scores && <Breakdown scores={scores} feedback={feedback} notice={notice} />}
             <Card gap="md" testID="issues">
               <Heading>{t('court.verdict.issues')}</Heading>
-              {story.trial.issues[role].map((issue, index) => (
-                <Point key={index} number={index + 1}>
-                  <JudgeText size="small" text={issue[language]} />
-                </Point>
-              ))}
+              <NumberedList>
+                {story.trial.issues[role].map((issue, index) => (
+                  <JudgeText key={index} size="small" text={issue[language]} />
+                ))}
+              </NumberedList>
             </Card>
             {scores && trend.length > 1 && (
               <ScoreTrend trend={trend} currentId={id} onOpen={onOpen} />

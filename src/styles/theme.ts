@@ -41,7 +41,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const radius = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 
-export const motion = { fast: 150, normal: 250, slow: 400 } as const;
+export const motion = { slow: 400 } as const;
 
 export const layout = { touchTarget: 44, header: 60, column: 600 } as const;
 

@@ -1,7 +1,7 @@
 /** What to do in real life, to keep or to send to someone who needs it. */
 
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   AppText,
@@ -11,13 +11,12 @@ import {
   Heading,
   LEGAL_AID,
   Referral,
-  Row,
   ScrollBody,
 } from '@components/common';
+import { NumberedList } from '@components/common/NumberedList';
 import type { CaseDef } from '@core/models/Case';
 import { formatDate } from '@i18n/Format';
 import { useWords } from '@i18n/useWords';
-import { colors, radius } from '@styles/theme';
 
 import { PASS_ON_BY, passOn } from './PassOn';
 
@@ -35,19 +34,14 @@ export function Checklist({ def }: { def: CaseDef }): ReactElement {
   return (
     <ScrollBody>
       <Heading size="title">{t('caseFile.checklist.title')}</Heading>
-      <Card role="list" gap="lg">
-        {def.checklist.map((item, index) => (
-          <Row key={index} role="listitem" gap="md" style={styles.item}>
-            <View style={styles.number}>
-              <AppText size="small" bold color={colors.navy}>
-                {index + 1}
-              </AppText>
-            </View>
-            <AppText selectable shrink>
+      <Card>
+        <NumberedList gap="lg">
+          {def.checklist.map((item) => (
+            <AppText key={item.en} selectable>
               {item[language]}
             </AppText>
-          </Row>
-        ))}
+          ))}
+        </NumberedList>
       </Card>
       <Button
         icon={`${PASS_ON_BY}-outline`}
@@ -74,15 +68,3 @@ export function Checklist({ def }: { def: CaseDef }): ReactElement {
     </ScrollBody>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { alignItems: 'flex-start' },
-  number: {
-    alignItems: 'center',
-    backgroundColor: colors.navySoft,
-    borderRadius: radius.pill,
-    justifyContent: 'center',
-    minHeight: 26,
-    minWidth: 26,
-  },
-});

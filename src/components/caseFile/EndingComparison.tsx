@@ -5,14 +5,15 @@ import { StyleSheet } from 'react-native';
 
 import { readMeters } from '@components/cases/MeterReadings';
 import { choicePhrase, outcomePhrase, stepPhrase } from '@components/cases/Phrases';
-import { AppText, Button, Dialog, Heading, Row, Stack } from '@components/common';
+import { AppText, Heading, Row, Stack } from '@components/common';
+import { NoticeDialog } from '@components/common/Dialog';
 import { partingOf, type Trail } from '@core/cases';
 import type { CaseDef, Ending } from '@core/models/Case';
 import { formatWon } from '@i18n/Format';
 import { useWords } from '@i18n/useWords';
 import { colors, spacing, type Color } from '@styles/theme';
 
-export interface ComparedRun {
+interface ComparedRun {
   ending: Ending;
   trail: Trail;
 }
@@ -58,7 +59,12 @@ export function EndingComparison({ def, runs, onClose }: EndingComparisonProps):
   const stakes = runs.map(({ trail }) => trail.node.stake);
   const parting = partingOf(left.trail, right.trail);
   return (
-    <Dialog title={t('caseFile.endings.compare')} onClose={onClose} testID="comparison">
+    <NoticeDialog
+      title={t('caseFile.endings.compare')}
+      onClose={onClose}
+      testID="comparison"
+      closeTestID="comparison-close"
+    >
       <Stack>
         <Pair
           label={t('cases.ending.title')}
@@ -90,13 +96,7 @@ export function EndingComparison({ def, runs, onClose }: EndingComparisonProps):
           />
         )}
       </Stack>
-      <Button
-        variant="secondary"
-        label={t('common.close')}
-        onPress={onClose}
-        testID="comparison-close"
-      />
-    </Dialog>
+    </NoticeDialog>
   );
 }
 

@@ -10,6 +10,7 @@ import {
   Card,
   Heading,
   Icon,
+  Note,
   Row,
   ScrollBody,
   Tappable,
@@ -37,9 +38,7 @@ function Unfound({ ending, total }: { ending: Ending; total: number }): ReactEle
         icon="lock-closed"
         label={`${t('caseFile.endings.unfound')} · ${t('cases.ending.rank', { rank: ending.rank, total })}`}
       />
-      <AppText size="small" color={colors.textMuted}>
-        {ending.hint[language]}
-      </AppText>
+      <Note>{ending.hint[language]}</Note>
     </Card>
   );
 }
@@ -52,9 +51,9 @@ export function EndingShelf({ story, finished, onOpen }: EndingShelfProps): Reac
 
   return (
     <ScrollBody gap="md">
-      <AppText size="small" color={colors.textMuted}>
+      <Note>
         {t(comparable.length > 1 ? 'caseFile.endings.pickTwo' : 'caseFile.endings.findTwo')}
-      </AppText>
+      </Note>
       {story.endings.map((ending) => {
         const run = finished.find((each) => each.ending === ending);
         if (!run) return <Unfound key={ending.id} ending={ending} total={story.endings.length} />;
@@ -64,9 +63,7 @@ export function EndingShelf({ story, finished, onOpen }: EndingShelfProps): Reac
           <Card key={ending.id} style={styles.found} testID="ending-found">
             <OutcomeBadge def={story.def} ending={ending} />
             <Heading>{title}</Heading>
-            <AppText size="small" color={colors.textMuted}>
-              {run.trail ? ending.lesson[language] : t('caseFile.endings.notComparable')}
-            </AppText>
+            <Note>{run.trail ? ending.lesson[language] : t('caseFile.endings.notComparable')}</Note>
             <Row spread wrap>
               <TextButton
                 icon="book-outline"

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Tappable } from '@components/common';
+import { AppText, Icon, Note, Tappable } from '@components/common';
 import type { MapStop } from '@core/cases';
 import type { StoryNode } from '@core/models/Case';
 import { useWords } from '@i18n/useWords';
@@ -47,9 +47,7 @@ export function MapStopBox({ stop, leadsTo, onOpen }: MapStopBoxProps): ReactEle
         style={[styles.box, styles.unseen]}
         testID="map-unseen"
       >
-        <AppText size="small" bold color={colors.textMuted}>
-          ?
-        </AppText>
+        <Note bold>?</Note>
       </View>
     );
   }

@@ -2,16 +2,15 @@
 
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
-import { AppText, Icon, Row, Stack, surfaces, useBelowFold } from '@components/common';
+import { AppText, Icon, Note, Row, Stack, surfaces, useBelowFold } from '@components/common';
 import type { CaseMap } from '@core/cases';
 import type { StoryNode } from '@core/models/Case';
 import { useWords } from '@i18n/useWords';
 import { colors, layout, spacing } from '@styles/theme';
 
 import { layOutMap, type PlacedStop } from './MapLayout';
-import { drawLinks } from './MapLinks';
+import { MapLines } from './MapLines';
 import { MapStopBox, STOP_LOOKS } from './MapStopBox';
 
 function boxOf({ x, y, width, height }: PlacedStop): ViewStyle {
@@ -32,9 +31,9 @@ function Legend({ map }: { map: CaseMap }): ReactElement {
   ] as const;
   return (
     <Stack gap="sm" style={[surfaces.column, styles.legend]}>
-      <AppText size="small" centered color={colors.textMuted} testID="map-summary">
+      <Note centered testID="map-summary">
         {t('caseFile.map.summary', { seen: map.scenesSeen, total: map.scenes })}
-      </AppText>
+      </Note>
       <Row gap="md" wrap style={styles.centred}>
         {keys.map(([look, label]) => (
           <Row key={look} gap="xs">
@@ -57,18 +56,13 @@ export function MapView({ map, onOpen }: MapViewProps): ReactElement {
   const belowFold = useBelowFold();
   const placed = layOutMap(map, Math.min(window.width, layout.column), window.fontScale);
   const { width, height, stops } = placed;
-  const paths = drawLinks(placed, map.links);
   const drawn = belowFold ? stops : stops.filter(({ y }) => y < window.height);
 
   return (
     <ScrollView>
       <Legend map={map} />
       <View style={[styles.map, { width, height }]} testID="case-map">
-        <Svg aria-hidden width={width} height={height} fill="none">
-          <Path d={paths.unseen} stroke={colors.borderStrong} strokeDasharray="3 4" />
-          <Path d={paths.seen} stroke={colors.borderStrong} />
-          <Path d={paths.latest} stroke={colors.navy} strokeWidth={3.5} />
-        </Svg>
+        <MapLines placed={placed} links={map.links} />
         <View role="list" aria-label={t('caseFile.tabs.map')} style={StyleSheet.absoluteFill}>
           {drawn.map((stop) => (
             <View key={stop.id} role="listitem" style={[styles.stop, boxOf(stop)]}>

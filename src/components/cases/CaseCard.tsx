@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Icon, Row, Stack, surfaces, Tappable } from '@components/common';
+import { AppText, Badge, Icon, Note, Row, Stack, surfaces, Tappable } from '@components/common';
 import { isFound, standingOf, tallyEndings, type Standing } from '@core/cases';
 import type { CaseListing } from '@core/models/Run';
 import { useWords } from '@i18n/useWords';
@@ -37,9 +37,7 @@ export function CaseCard({ listing, onPlay, onOpenFile }: CaseCardProps): ReactE
           <AppText size="title" bold>
             {def.title[language]}
           </AppText>
-          <AppText size="small" color={colors.textMuted}>
-            {def.hook[language]}
-          </AppText>
+          <Note>{def.hook[language]}</Note>
           <Row spread wrap style={styles.progress}>
             <Row wrap>
               <Row gap="xs">
@@ -47,9 +45,7 @@ export function CaseCard({ listing, onPlay, onOpenFile }: CaseCardProps): ReactE
                   <View key={id} style={[styles.dot, isFound(progress, id) && styles.found]} />
                 ))}
               </Row>
-              <AppText size="small" shrink color={colors.textMuted}>
-                {t('cases.found', tallyEndings([listing]))}
-              </AppText>
+              <Note shrink>{t('cases.found', tallyEndings([listing]))}</Note>
             </Row>
             <Badge tone={TONES[standing]} label={t(`cases.standing.${standing}`)} />
           </Row>

@@ -5,12 +5,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Row, Stack, surfaces, Tappable } from '@components/common';
+import { useSettled } from '@components/common/useSettled';
 import type { StoryNode } from '@core/models/Case';
 import type { PathStep } from '@core/models/Run';
 import { useWords } from '@i18n/useWords';
 import { colors, radius, spacing } from '@styles/theme';
-
-import { useSettled } from './useSettled';
 
 export interface ChoiceListProps {
   scene: StoryNode;

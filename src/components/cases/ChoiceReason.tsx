@@ -2,10 +2,9 @@
 
 import type { ReactElement } from 'react';
 
-import { AppText, Badge, Row, Stack } from '@components/common';
+import { Badge, Note, Row, Stack } from '@components/common';
 import type { Choice } from '@core/models/Case';
 import { useWords } from '@i18n/useWords';
-import { colors } from '@styles/theme';
 
 import { useReference } from './Prose';
 
@@ -14,9 +13,7 @@ export function ChoiceReason({ choice }: { choice: Choice }): ReactElement {
   const { cite } = useReference();
   return (
     <Stack gap="sm" testID="reason">
-      <AppText size="small" color={colors.textMuted}>
-        {choice.why[language]}
-      </AppText>
+      <Note>{choice.why[language]}</Note>
       {choice.law && (
         <Row gap="xs" wrap>
           {choice.law.map(cite).map((citation) => (

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Heading, PhoneLink, Row, Stack } from '@components/common';
+import { Bar } from '@components/common/Bar';
 import type { FinishedRun } from '@core/cases';
 import type { CaseDef, Helpline, Stake } from '@core/models/Case';
 import { formatWon } from '@i18n/Format';
 import { useWords } from '@i18n/useWords';
 import { colors, radius, spacing } from '@styles/theme';
 
-import { Bar } from './Bar';
 import { ChoiceResult } from './ChoiceResult';
 import { ExhibitView } from './ExhibitView';
 import { Prose } from './Prose';

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { AppText, Icon, Row, Stack, surfaces } from '@components/common';
+import { Bar } from '@components/common/Bar';
 import { MAX_EMOTION, shownCost, type Trail } from '@core/cases';
 import type { Story } from '@core/models/Case';
 import { formatNumber } from '@i18n/Format';
 import { useWords } from '@i18n/useWords';
 import { colors, motion, spacing } from '@styles/theme';
 
-import { Bar } from './Bar';
 import { readMeters } from './MeterReadings';
 
 const RISE = spacing.md;

@@ -2,11 +2,10 @@
 
 import type { ReactElement } from 'react';
 
-import { AppText, Badge, Card, Heading, Row, SiteLink, Stack } from '@components/common';
+import { Badge, Card, Heading, Note, Row, SiteLink, Stack } from '@components/common';
 import type { Precedent } from '@core/models/Case';
 import { formatDate } from '@i18n/Format';
 import { useWords } from '@i18n/useWords';
-import { colors } from '@styles/theme';
 
 import { Prose } from './Prose';
 
@@ -19,20 +18,16 @@ export function PrecedentCard({ precedent }: { precedent: Precedent }): ReactEle
           {precedent.court[language]} · {precedent.caseNumber}
         </Heading>
         <Row spread wrap>
-          <AppText size="small" shrink color={colors.textMuted}>
+          <Note shrink>
             {t('cases.ruling.decided', { date: formatDate(precedent.decidedOn, language) })}
-          </AppText>
+          </Note>
           <Badge tone="confirmed" icon="checkmark-circle" label={t('cases.ruling.real')} />
         </Row>
       </Stack>
       <Prose size="body" text={precedent.holding[language]} />
       <Stack>
-        <AppText size="small" bold color={colors.textMuted}>
-          {t('cases.ruling.relevance')}
-        </AppText>
-        <AppText size="small" color={colors.textMuted}>
-          {precedent.relevance[language]}
-        </AppText>
+        <Note bold>{t('cases.ruling.relevance')}</Note>
+        <Note>{precedent.relevance[language]}</Note>
         <SiteLink label={t('cases.ruling.source')} url={precedent.sourceUrl} />
       </Stack>
     </Card>

@@ -2,7 +2,9 @@
 
 import { createContext, use, useState, type ReactElement } from 'react';
 
-import { AppText, Button, Dialog, InlineLink, Stack, type AppTextProps } from '@components/common';
+import { AppText, Stack, type AppTextProps } from '@components/common';
+import { NoticeDialog } from '@components/common/Dialog';
+import { InlineLink } from '@components/common/InlineLink';
 import type { Passage, TermFinder } from '@core/glossary';
 import type { StatuteRef } from '@core/models/Case';
 import type { Term } from '@core/models/Glossary';
@@ -24,17 +26,17 @@ export function useReference(): Reference {
 }
 
 function TermDialog({ term, onClose }: { term: Term; onClose: () => void }): ReactElement {
-  const { t, language } = useWords();
+  const { language } = useWords();
   const other = language === 'ko' ? 'en' : 'ko';
   return (
-    <Dialog
+    <NoticeDialog
       title={`${term.name[language]} (${term.name[other]})`}
       onClose={onClose}
       testID="term-dialog"
+      closeTestID="term-close"
     >
       <AppText>{term.meaning[language]}</AppText>
-      <Button variant="secondary" label={t('common.close')} onPress={onClose} testID="term-close" />
-    </Dialog>
+    </NoticeDialog>
   );
 }
 

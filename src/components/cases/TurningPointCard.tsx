@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Card, Heading, Stack } from '@components/common';
+import { AppText, Button, Card, Heading, Note, Stack } from '@components/common';
 import type { TrailStep, TurningPoint } from '@core/cases';
 import type { Ending } from '@core/models/Case';
 import { useWords } from '@i18n/useWords';
@@ -34,9 +34,7 @@ export function TurningPointCard({
         {stepPhrase(words, point)}
       </Heading>
       <Stack gap="xs">
-        <AppText size="small" color={colors.textMuted}>
-          {t('cases.ending.youChose')}
-        </AppText>
+        <Note>{t('cases.ending.youChose')}</Note>
         <AppText>{choicePhrase(words, point.choice)}</AppText>
         <ChoiceReason choice={point.choice} />
       </Stack>

@@ -49,6 +49,11 @@ export function Heading({ level = 2, ...text }: HeadingProps): ReactElement {
   return <AppText role="heading" aria-level={level} size="heading" bold {...text} />;
 }
 
+/** Small, muted text that explains what stands beside it. */
+export function Note(text: AppTextProps): ReactElement {
+  return <AppText size="small" color={colors.textMuted} {...text} />;
+}
+
 /** A registered style for each colour: on the web, an inline one is worked out anew for every text. */
 export const inks = StyleSheet.create(
   Object.fromEntries(Object.values(colors).map((color) => [color, { color }]))

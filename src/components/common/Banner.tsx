@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { TextButton } from './Links';
+import { useAlert } from './useAlert';
 
 export interface BannerProps {
   message: string;
@@ -27,6 +28,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { ink, ground } = tones[tone];
   const urgent = tone === 'danger';
+  useAlert(urgent && message);
   return (
     <Row
       role={urgent ? 'alert' : undefined}

@@ -1,8 +1,8 @@
 /** A question or an explanation over the screen. React Native's Alert does nothing on the web. */
 
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWords } from '@i18n/useWords';
 import { colors, spacing } from '@styles/theme';
@@ -11,6 +11,7 @@ import { AppText, Heading } from './AppText';
 import { Button } from './Button';
 import { keyboardScroll } from './KeyboardPress';
 import { Stack, surfaces } from './Layout';
+import { Overlay } from './Overlay';
 
 export interface DialogProps {
   title: string;
@@ -22,9 +23,12 @@ export interface DialogProps {
 
 /** Shown for as long as it is rendered. */
 export function Dialog({ title, onClose, children, testID }: DialogProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <SafeAreaView style={styles.scrim}>
+    <Overlay transparent label={title} onClose={onClose}>
+      <View
+        style={[styles.scrim, { paddingTop: top + spacing.lg, paddingBottom: bottom + spacing.lg }]}
+      >
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
@@ -39,8 +43,32 @@ export function Dialog({ title, onClose, children, testID }: DialogProps): React
           <Heading size="title">{title}</Heading>
           {children}
         </ScrollView>
-      </SafeAreaView>
-    </Modal>
+      </View>
+    </Overlay>
+  );
+}
+
+export interface NoticeDialogProps extends DialogProps {
+  closeTestID?: string;
+}
+
+/** Something to read and close. */
+export function NoticeDialog({
+  closeTestID,
+  children,
+  ...dialog
+}: NoticeDialogProps): ReactElement {
+  const { t } = useWords();
+  return (
+    <Dialog {...dialog}>
+      {children}
+      <Button
+        variant="secondary"
+        label={t('common.close')}
+        onPress={dialog.onClose}
+        testID={closeTestID}
+      />
+    </Dialog>
   );
 }
 
@@ -52,6 +80,10 @@ export interface ConfirmDialogProps {
   destructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Goes between the message and the buttons. */
+  children?: ReactNode;
+  /** The buttons' are `<testID>-no` and `<testID>-yes`. */
+  testID?: string;
 }
 
 export function ConfirmDialog({
@@ -62,23 +94,26 @@ export function ConfirmDialog({
   destructive = false,
   onConfirm,
   onCancel,
+  children,
+  testID,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useWords();
   return (
-    <Dialog title={title} onClose={onCancel} testID="confirm-dialog">
+    <Dialog title={title} onClose={onCancel} testID={testID ?? 'confirm-dialog'}>
       <AppText color={colors.textMuted}>{message}</AppText>
-      <Stack gap="sm">
+      {children}
+      <Stack key={title} gap="sm">
         <Button
           variant="secondary"
           label={cancelLabel ?? t('common.cancel')}
           onPress={onCancel}
-          testID="confirm-no"
+          testID={`${testID ?? 'confirm'}-no`}
         />
         <Button
           variant={destructive ? 'danger' : 'primary'}
           label={confirmLabel}
           onPress={onConfirm}
-          testID="confirm-yes"
+          testID={`${testID ?? 'confirm'}-yes`}
         />
       </Stack>
     </Dialog>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radius, spacing } from '@styles/theme';
 
-import { AppText } from './AppText';
+import { AppText, Note } from './AppText';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Tappable } from './Tappable';
@@ -46,11 +46,7 @@ export function Options<Value extends string>({
             <Icon name={checked ? 'radio-button-on' : 'radio-button-off'} />
             <Stack style={styles.words}>
               <AppText bold={checked}>{option.label}</AppText>
-              {option.detail !== undefined && (
-                <AppText size="small" color={colors.textMuted}>
-                  {option.detail}
-                </AppText>
-              )}
+              {option.detail !== undefined && <Note>{option.detail}</Note>}
             </Stack>
           </Tappable>
         );

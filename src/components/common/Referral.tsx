@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '@i18n/useWords';
-import { colors } from '@styles/theme';
 
-import { AppText } from './AppText';
+import { Note } from './AppText';
 import { Row, Stack } from './Layout';
 import { PhoneLink, SiteLink } from './Links';
 
@@ -22,14 +21,8 @@ export function Referral({ notice }: ReferralProps): ReactElement {
   const agency = t('common.referral.agency');
   return (
     <Stack testID="referral">
-      {notice !== undefined && (
-        <AppText size="small" centered color={colors.textMuted}>
-          {notice}
-        </AppText>
-      )}
-      <AppText size="small" centered color={colors.textMuted}>
-        {t('common.referral.lead')}
-      </AppText>
+      {notice !== undefined && <Note centered>{notice}</Note>}
+      <Note centered>{t('common.referral.lead')}</Note>
       <Row gap="lg" wrap style={styles.links}>
         <SiteLink label={agency} url={LEGAL_AID.url} />
         <PhoneLink name={agency} phone={LEGAL_AID.phone} />

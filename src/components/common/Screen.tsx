@@ -1,17 +1,20 @@
 /** The frame of every screen after Home: a navy header, a body, and a footer above the keyboard. */
 
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWords } from '@i18n/useWords';
 import { colors, layout, spacing, type Space } from '@styles/theme';
 
 import { AppText, Heading } from './AppText';
+import { Hero } from './Hero';
 import { Icon } from './Icon';
+import { InputScroll } from './InputScroll';
 import { keyboardScroll } from './KeyboardPress';
 import { Row, Stack, surfaces } from './Layout';
 import { Tappable } from './Tappable';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 export interface ScreenProps {
   title: string;
@@ -36,6 +39,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { t } = useWords();
   const insets = useSafeAreaInsets();
+  const paddingBottom = useKeyboardHeight() > 0 ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID}>
       <View style={[styles.navy, { paddingTop: insets.top }]}>
@@ -67,11 +71,11 @@ export function Screen({
           )}
         </Row>
       </View>
-      <Stack fill style={!footer && { paddingBottom: insets.bottom }}>
+      <Stack fill style={!footer && { paddingBottom }}>
         {children}
       </Stack>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+        <View style={[styles.footer, { paddingBottom }]}>
           <Stack gap="sm" style={[surfaces.column, styles.footerContent]}>
             {footer}
           </Stack>
@@ -91,18 +95,16 @@ export interface ScrollBodyProps {
 
 export function ScrollBody({ hero, gap = 'lg', children, ref }: ScrollBodyProps): ReactElement {
   return (
-    <ScrollView ref={ref} keyboardShouldPersistTaps="handled" {...keyboardScroll}>
+    <InputScroll ref={ref} keyboardShouldPersistTaps="handled" {...keyboardScroll}>
       {hero ? (
-        <View style={styles.navy}>
-          <Stack gap="md" style={[surfaces.column, styles.hero]}>
-            {hero}
-          </Stack>
-        </View>
+        <Hero gap="md" style={styles.hero}>
+          {hero}
+        </Hero>
       ) : null}
       <Stack gap={gap} style={bodyColumn}>
         {children}
       </Stack>
-    </ScrollView>
+    </InputScroll>
   );
 }
 

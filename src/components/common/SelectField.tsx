@@ -1,16 +1,29 @@
-/** One answer out of many, from a dropdown. Not in the barrel: the first screen needs none. */
+/** One answer out of many, from a dropdown. */
 
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Platform,
+  StatusBar,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radius, spacing } from '@styles/theme';
 
-import { AppText } from './AppText';
+import { AppText, Note } from './AppText';
+import { NoticeDialog } from './Dialog';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
+import { Options } from './Options';
+import { useInsideNativeModal } from './Overlay';
 import { Tappable } from './Tappable';
 import { Field, fieldStyles } from './TextField';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 export interface SelectOption<Value extends string> {
   value: Value;
@@ -61,7 +74,10 @@ export function SelectField<Value extends string>({
   testID,
 }: SelectFieldProps<Value>): ReactElement {
   const dropdown = useRef<IDropdownRef>(null);
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState<'dropdown' | 'dialog' | null>(null);
+  const insideModal = useInsideNativeModal();
+  const keyboard = useKeyboardHeight();
+  const insets = useSafeAreaInsets();
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder;
   const rows = options.map((option) => ({
@@ -69,10 +85,30 @@ export function SelectField<Value extends string>({
     searched: option.catchAll ? '' : [option.label, option.detail, option.keywords].join('|'),
     testID: `${testID}-${option.value}`,
   }));
+
+  const close = (): void => setOpen(null);
+  const show = async (): Promise<void> => {
+    Keyboard.dismiss();
+    // To VoiceOver the library's whole list is one element, and its modal cannot join an Overlay's.
+    if (
+      Platform.OS === 'ios' &&
+      (insideModal || (await AccessibilityInfo.isScreenReaderEnabled()))
+    ) {
+      setOpen('dialog');
+    } else {
+      dropdown.current?.open();
+    }
+  };
+  const placement = {
+    // The library adds Android's status bar to a position that, edge to edge, already includes it.
+    top: Platform.OS === 'android' ? -(StatusBar.currentHeight ?? 0) : 0,
+    marginBottom: keyboard > 0 ? keyboard + insets.bottom + spacing.sm : spacing.xxl,
+  };
+
   return (
     <Field label={label} error={error} testID={testID}>
       <View>
-        <View aria-hidden={!open} style={StyleSheet.absoluteFill} {...OUT_OF_REACH}>
+        <View aria-hidden={open !== 'dropdown'} style={StyleSheet.absoluteFill} {...OUT_OF_REACH}>
           <Dropdown
             ref={dropdown}
             data={rows}
@@ -90,14 +126,14 @@ export function SelectField<Value extends string>({
             style={styles.anchor}
             placeholderStyle={styles.hidden}
             selectedTextStyle={styles.hidden}
-            containerStyle={styles.list}
+            containerStyle={[styles.list, placement]}
             flatListProps={{
               accessibilityLabel: label,
               role: 'group',
               ListHeaderComponent: <DialogName label={label} />,
             }}
-            onFocus={() => setOpen(true)}
-            onBlur={() => setOpen(false)}
+            onFocus={() => setOpen('dropdown')}
+            onBlur={close}
             onChange={(row: SelectOption<Value>) => onChange(row.value)}
             renderRightIcon={() => null}
             renderInputSearch={(search) => (
@@ -120,11 +156,8 @@ export function SelectField<Value extends string>({
         </View>
         <Tappable
           aria-label={`${label}: ${shown}`}
-          aria-expanded={open}
-          onPress={() => {
-            Keyboard.dismiss();
-            dropdown.current?.open();
-          }}
+          aria-expanded={open !== null}
+          onPress={() => void show()}
           style={[fieldStyles.box, error !== undefined && fieldStyles.invalid]}
           testID={testID}
         >
@@ -136,6 +169,20 @@ export function SelectField<Value extends string>({
           </Row>
         </Tappable>
       </View>
+      {open === 'dialog' && (
+        <NoticeDialog title={label} onClose={close}>
+          <Options
+            label={label}
+            options={options}
+            value={value}
+            onChange={(picked) => {
+              close();
+              onChange(picked);
+            }}
+            testID={testID}
+          />
+        </NoticeDialog>
+      )}
     </Field>
   );
 }
@@ -155,11 +202,7 @@ function OptionRow({ label, detail, chosen }: OptionRowProps): ReactElement {
     <Row accessible role="button" tabIndex={-1} style={styles.option}>
       <Stack fill>
         <AppText bold={chosen}>{label}</AppText>
-        {detail !== undefined && (
-          <AppText size="small" color={colors.textMuted}>
-            {detail}
-          </AppText>
-        )}
+        {detail !== undefined && <Note>{detail}</Note>}
       </Stack>
       {chosen && <Icon name="checkmark" />}
     </Row>
@@ -173,7 +216,6 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     borderRadius: radius.md,
     borderWidth: 1,
-    marginBottom: spacing.xxl,
     overflow: 'hidden',
   },
   search: { margin: spacing.sm },

@@ -8,8 +8,41 @@ import { formatNumber } from '@i18n/Format';
 import { fonts } from '@styles/Fonts';
 import { colors, radius, spacing, textSizes } from '@styles/theme';
 
-import { AppText } from './AppText';
+import { AppText, Note } from './AppText';
+import { useInputRoom } from './InputScroll';
 import { Row, Stack } from './Layout';
+import { useAlert } from './useAlert';
+
+export function FieldError({ message, testID }: { message: string; testID: string }): ReactElement {
+  useAlert(message);
+  return (
+    <AppText role="alert" size="small" color={colors.danger} testID={testID}>
+      {message}
+    </AppText>
+  );
+}
+
+export interface TextCountProps {
+  text: string;
+  limit: number;
+  testID: string;
+}
+
+/** Reads `12/60`, in red once the limit is passed. */
+export function TextCount({ text, limit, testID }: TextCountProps): ReactElement {
+  const length = textLength(text);
+  const over = length > limit;
+  return (
+    <AppText
+      size="caption"
+      bold={over}
+      color={over ? colors.danger : colors.textMuted}
+      testID={testID}
+    >
+      {formatNumber(length)}/{formatNumber(limit)}
+    </AppText>
+  );
+}
 
 export interface FieldProps {
   label: string;
@@ -32,17 +65,9 @@ export function Field({ label, hint, error, aside, children, testID }: FieldProp
         </AppText>
         {aside}
       </Row>
-      {hint !== undefined && (
-        <AppText size="small" color={colors.textMuted}>
-          {hint}
-        </AppText>
-      )}
+      {hint !== undefined && <Note>{hint}</Note>}
       {children}
-      {error !== undefined && (
-        <AppText role="alert" size="small" color={colors.danger} testID={`${testID}-error`}>
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError message={error} testID={`${testID}-error`} />}
     </Stack>
   );
 }
@@ -50,10 +75,10 @@ export function Field({ label, hint, error, aside, children, testID }: FieldProp
 // No `maxLength`: it counts UTF-16 units, cuts pasted text, and breaks a syllable being composed.
 export interface TextFieldProps
   extends
-    Omit<TextInputProps, 'maxLength' | 'children'>,
+    Omit<TextInputProps, 'maxLength' | 'children' | 'onFocus' | 'onLayout'>,
     Pick<FieldProps, 'label' | 'hint' | 'error'> {
   value: string;
-  /** Shown as `12/60`, in red once passed. The count's testID is `<testID>-count`. */
+  /** The count's testID is `<testID>-count`. */
   limit: number;
   ref?: Ref<TextInput>;
 }
@@ -66,18 +91,8 @@ export function TextField({
   style,
   ...input
 }: TextFieldProps): ReactElement {
-  const length = textLength(input.value);
-  const over = length > limit;
-  const count = (
-    <AppText
-      size="caption"
-      bold={over}
-      color={over ? colors.danger : colors.textMuted}
-      testID={`${input.testID}-count`}
-    >
-      {formatNumber(length)}/{formatNumber(limit)}
-    </AppText>
-  );
+  const room = useInputRoom();
+  const count = <TextCount text={input.value} limit={limit} testID={`${input.testID}-count`} />;
   return (
     <Field label={label} hint={hint} error={error} aside={count} testID={input.testID}>
       <TextInput
@@ -85,10 +100,13 @@ export function TextField({
         aria-invalid={error !== undefined}
         placeholderTextColor={colors.textMuted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
+        onFocus={room?.reveal}
+        onLayout={room?.reveal}
         style={[
           fieldStyles.box,
           fieldStyles.text,
           error !== undefined && fieldStyles.invalid,
+          input.multiline && room && { maxHeight: room.maxHeight },
           style,
         ]}
         {...input}

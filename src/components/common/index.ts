@@ -1,11 +1,13 @@
-export { AppText, Heading, type AppTextProps } from './AppText';
+/** All of this loads with the first screen. Import what only later ones use from its own file. */
+
+export { AppText, Heading, Note, type AppTextProps } from './AppText';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { CrashGuard } from './CrashGuard';
-export { ConfirmDialog, Dialog } from './Dialog';
+export { ConfirmDialog } from './Dialog';
+export { Hero } from './Hero';
 export { Icon, type IconName } from './Icon';
-export { InlineLink } from './InlineLink';
 export { LanguageOptions } from './LanguageOptions';
 export { Card, Row, Stack, surfaces } from './Layout';
 export { PhoneLink, SiteLink, TextButton } from './Links';
@@ -14,5 +16,4 @@ export { LEGAL_AID, Referral } from './Referral';
 export { bodyColumn, Screen, ScrollBody } from './Screen';
 export { EmptyState, Waiting } from './States';
 export { Tappable } from './Tappable';
-export { Field, fieldStyles, TextField } from './TextField';
 export { useBelowFold } from './useBelowFold';

@@ -3,11 +3,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Row, Stack, surfaces, Tappable } from '@components/common';
+import { AppText, Icon, Note, Row, Stack, surfaces, Tappable } from '@components/common';
+import { NumberedList } from '@components/common/NumberedList';
 import { useWords } from '@i18n/useWords';
 import { colors, spacing } from '@styles/theme';
-
-import { Point } from './Paper';
 
 const PARTS = ['position', 'facts', 'law', 'answer'] as const;
 
@@ -28,19 +27,17 @@ export function BriefOutline({ startsOpen }: { startsOpen: boolean }): ReactElem
         </Row>
       </Tappable>
       {open && (
-        <Stack gap="sm" style={styles.parts} testID="outline">
-          {PARTS.map((part, index) => (
-            <Point key={part} number={index + 1}>
-              <AppText size="small" color={colors.textMuted}>
-                <AppText size="small" bold>
-                  {t(`court.outline.${part}.name`)}
-                </AppText>
-                {'  '}
-                {t(`court.outline.${part}.how`)}
+        <NumberedList gap="sm" style={styles.parts} testID="outline">
+          {PARTS.map((part) => (
+            <Note key={part}>
+              <AppText size="small" bold>
+                {t(`court.outline.${part}.name`)}
               </AppText>
-            </Point>
+              {'  '}
+              {t(`court.outline.${part}.how`)}
+            </Note>
           ))}
-        </Stack>
+        </NumberedList>
       )}
     </View>
   );

@@ -3,7 +3,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Row, Stack, surfaces, Tappable } from '@components/common';
+import { AppText, Icon, Note, Row, Stack, surfaces, Tappable } from '@components/common';
 import type { Brief } from '@core/models/Court';
 import { useWords } from '@i18n/useWords';
 import { colors, radius, spacing } from '@styles/theme';
@@ -87,9 +87,7 @@ export function WaitingBubble({ text }: { text: string }): ReactElement {
     <FromTheBench testID="judge-waiting">
       <Row gap="md" style={styles.waiting}>
         <ActivityIndicator aria-hidden color={colors.navy} />
-        <AppText size="small" shrink color={colors.textMuted}>
-          {text}
-        </AppText>
+        <Note shrink>{text}</Note>
       </Row>
     </FromTheBench>
   );

@@ -3,10 +3,9 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
-import { AppText, fieldStyles, Icon, Row, Tappable } from '@components/common';
+import { AppText, Icon, Row, Tappable } from '@components/common';
+import { FieldError, fieldStyles, TextCount } from '@components/common/TextField';
 import { MAX_USER_TURNS, REPLY_LENGTH } from '@core/court/Limits';
-import { textLength } from '@core/text';
-import { formatNumber } from '@i18n/Format';
 import { useWords } from '@i18n/useWords';
 import { colors, radius, spacing } from '@styles/theme';
 
@@ -27,7 +26,6 @@ function Allowance({
   repliesLeft,
 }: Pick<ComposerProps, 'draft' | 'repliesLeft'>): ReactElement {
   const { t } = useWords();
-  const over = draft.misfit?.kind === 'long';
   return (
     <Row spread wrap style={styles.allowance}>
       <Row>
@@ -40,14 +38,7 @@ function Allowance({
           {t('court.hearing.left', { count: repliesLeft })}
         </AppText>
       </Row>
-      <AppText
-        size="caption"
-        bold={over}
-        color={over ? colors.danger : colors.textMuted}
-        testID="reply-count"
-      >
-        {formatNumber(textLength(draft.input.value))}/{formatNumber(REPLY_LENGTH.max)}
-      </AppText>
+      <TextCount text={draft.input.value} limit={REPLY_LENGTH.max} testID="reply-count" />
     </Row>
   );
 }
@@ -93,11 +84,7 @@ export function Composer({ draft, repliesLeft, canSend, onSend }: ComposerProps)
           </Tappable>
         )}
       </Row>
-      {draft.excess !== undefined && (
-        <AppText role="alert" size="small" color={colors.danger} testID="reply-error">
-          {draft.excess}
-        </AppText>
-      )}
+      {draft.excess !== undefined && <FieldError message={draft.excess} testID="reply-error" />}
     </>
   );
 }

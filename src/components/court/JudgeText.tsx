@@ -4,21 +4,15 @@ import { createContext, use, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PrecedentCard } from '@components/cases/PrecedentCard';
-import {
-  AppText,
-  Banner,
-  Button,
-  Dialog,
-  InlineLink,
-  Stack,
-  type AppTextProps,
-} from '@components/common';
+import { AppText, Banner, Stack, type AppTextProps } from '@components/common';
+import { NoticeDialog } from '@components/common/Dialog';
+import { InlineLink } from '@components/common/InlineLink';
 import { splitCitations, type CitedPassage } from '@core/court';
 import type { Precedent } from '@core/models/Case';
 import { useWords } from '@i18n/useWords';
 import { colors } from '@styles/theme';
 
-export interface KnownRulings {
+interface KnownRulings {
   /** Every case's, by case number. */
   all: ReadonlyMap<string, Precedent>;
   ofThisCase: readonly Precedent[];
@@ -76,16 +70,15 @@ export function JudgeText({ text, size, color, testID }: JudgeTextProps): ReactE
         </AppText>
       )}
       {opened && (
-        <Dialog title={t('court.ai.cited')} onClose={close} testID="ruling-dialog">
+        <NoticeDialog
+          title={t('court.ai.cited')}
+          onClose={close}
+          testID="ruling-dialog"
+          closeTestID="ruling-close"
+        >
           {!ofThisCase.includes(opened) && <Banner message={t('court.ai.otherCase')} />}
           <PrecedentCard precedent={opened} />
-          <Button
-            variant="secondary"
-            label={t('common.close')}
-            onPress={close}
-            testID="ruling-close"
-          />
-        </Dialog>
+        </NoticeDialog>
       )}
     </Stack>
   );

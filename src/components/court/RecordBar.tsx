@@ -1,9 +1,8 @@
 /** Keeps the facts, the other side's case and the rulings one tap from whoever is writing. */
 
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Tabs } from '@components/caseFile/Tabs';
 import { PrecedentCard } from '@components/cases/PrecedentCard';
 import {
   AppText,
@@ -18,6 +17,8 @@ import {
   Tappable,
   useBelowFold,
 } from '@components/common';
+import { Overlay } from '@components/common/Overlay';
+import { Tabs } from '@components/common/Tabs';
 import type { Story } from '@core/models/Case';
 import type { Role } from '@core/models/Trial';
 import { useWords } from '@i18n/useWords';
@@ -96,7 +97,7 @@ export function RecordBar({ story, role, onCite }: RecordBarProps): ReactElement
         ))}
       </Row>
       {part && (
-        <Modal statusBarTranslucent aria-label={t('court.record.title')} onRequestClose={close}>
+        <Overlay label={t('court.record.title')} onClose={close}>
           <Screen
             title={t('court.record.title')}
             subtitle={caseAndSeat(words, story, role)}
@@ -115,7 +116,7 @@ export function RecordBar({ story, role, onCite }: RecordBarProps): ReactElement
               {part === 'rulings' && <Rulings story={story} onCite={onCite && cite} />}
             </ScrollBody>
           </Screen>
-        </Modal>
+        </Overlay>
       )}
     </View>
   );

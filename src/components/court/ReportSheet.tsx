@@ -1,21 +1,15 @@
 /** The sheet on which an AI answer is reported. Shown for as long as it is rendered. */
 
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import {
-  AppText,
-  Banner,
-  Button,
-  ConfirmDialog,
-  Heading,
-  Stack,
-  surfaces,
-  TextField,
-} from '@components/common';
+import { Banner, Button, Heading, Note, Stack, surfaces } from '@components/common';
+import { ConfirmDialog } from '@components/common/Dialog';
+import { Overlay } from '@components/common/Overlay';
 import { SelectField } from '@components/common/SelectField';
+import { TextField } from '@components/common/TextField';
 import { maskIdentifiers, misfitOf } from '@core/court';
 import { REPORT_NOTE_LENGTH } from '@core/court/Limits';
 import { REPORT_REASONS, type ReportReason } from '@core/models/Court';
@@ -96,12 +90,7 @@ export function ReportSheet({
 
   // The modal is ours because the library's cannot be given a name for screen readers.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={t('court.report.title')}
-      onRequestClose={dismiss}
-    >
+    <Overlay transparent label={t('court.report.title')} onClose={dismiss}>
       <Sheet onDismiss={dismiss}>
         <Heading size="title">{t('court.report.title')}</Heading>
         <SelectField
@@ -126,9 +115,7 @@ export function ReportSheet({
           style={styles.note}
           testID="report-note"
         />
-        <AppText size="small" color={colors.textMuted}>
-          {t('court.report.contents')}
-        </AppText>
+        <Note>{t('court.report.contents')}</Note>
         {!online && (
           <Banner tone="ending" icon="cloud-offline-outline" message={t('court.report.offline')} />
         )}
@@ -155,7 +142,7 @@ export function ReportSheet({
           onCancel={() => setLeaving(false)}
         />
       )}
-    </Modal>
+    </Overlay>
   );
 }
 

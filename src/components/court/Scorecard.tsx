@@ -3,8 +3,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Bar } from '@components/cases/Bar';
 import { AppText, Badge, Card, Heading, Row, Stack } from '@components/common';
+import { Bar } from '@components/common/Bar';
 import { MAX_CRITERION_SCORE, MAX_TOTAL_SCORE } from '@core/court/Limits';
 import { CRITERIA, type Feedback, type Scores } from '@core/models/Court';
 import { useWords } from '@i18n/useWords';

@@ -2,10 +2,10 @@
 
 import { useState, type ReactElement } from 'react';
 
-import { AppText, Banner, Button, Dialog, Stack } from '@components/common';
+import { Banner, Note } from '@components/common';
+import { ConfirmDialog } from '@components/common/Dialog';
 import { findIdentifiers, type Identifier } from '@core/court';
 import { useWords } from '@i18n/useWords';
-import { colors } from '@styles/theme';
 
 export interface Consent {
   given: boolean;
@@ -51,6 +51,7 @@ interface Held {
 export interface SendGate {
   /** Calls `send` once nothing stands in the way. `send` is to mask what it sends. */
   pass: (texts: string[], send: () => void) => void;
+  /** A `ConfirmDialog`, while something is being asked. */
   question: ReactElement | null;
 }
 
@@ -70,7 +71,6 @@ export function useSendGate(consent?: Consent): SendGate {
   if (!held) return { pass, question: null };
 
   const step = held.found.length > 0 ? 'screening' : 'consent';
-  const close = (): void => setHeld(null);
   const accept = (): void => {
     if (step === 'consent') consent?.onGive();
     advance({ ...held, found: [] }, consented || step === 'consent');
@@ -78,29 +78,21 @@ export function useSendGate(consent?: Consent): SendGate {
 
   // One dialog for both steps: iOS drops a modal that opens while another is closing.
   const question = (
-    <Dialog title={t(`court.${step}.title`)} onClose={close} testID={step}>
-      <AppText color={colors.textMuted}>{t(`court.${step}.body`)}</AppText>
+    <ConfirmDialog
+      title={t(`court.${step}.title`)}
+      message={t(`court.${step}.body`)}
+      confirmLabel={t(step === 'consent' ? 'court.consent.agree' : 'court.screening.mask')}
+      cancelLabel={t(step === 'consent' ? 'court.consent.decline' : 'common.edit')}
+      onConfirm={accept}
+      onCancel={() => setHeld(null)}
+      testID={step}
+    >
       {step === 'consent' ? (
-        <AppText size="small" color={colors.textMuted}>
-          {t('court.consent.choice')}
-        </AppText>
+        <Note>{t('court.consent.choice')}</Note>
       ) : (
         <Findings found={held.found} />
       )}
-      <Stack key={step} gap="sm">
-        <Button
-          variant="secondary"
-          label={t(step === 'consent' ? 'court.consent.decline' : 'common.edit')}
-          onPress={close}
-          testID={`${step}-no`}
-        />
-        <Button
-          label={t(step === 'consent' ? 'court.consent.agree' : 'court.screening.mask')}
-          onPress={accept}
-          testID={`${step}-yes`}
-        />
-      </Stack>
-    </Dialog>
+    </ConfirmDialog>
   );
   return { pass, question };
 }

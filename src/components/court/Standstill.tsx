@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Button, Card, Icon, Row } from '@components/common';
+import { useAlert } from '@components/common/useAlert';
 import { MAX_JUDGE_FAILURES } from '@core/court/Limits';
 import type { TrialSession } from '@core/models/Court';
 import { useWords } from '@i18n/useWords';
@@ -37,6 +38,7 @@ export function Standstill({
     interrupted: t('court.hearing.interruptedBody'),
     failed: t('court.hearing.failedBody', { count: failures }),
   };
+  useAlert(kind !== 'waiting' && `${t(`court.hearing.${kind}`)}\n${advice[kind]}`);
   return (
     <>
       {rested && <ClerkLine text={t('court.hearing.rested')} />}

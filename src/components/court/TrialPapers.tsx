@@ -3,10 +3,9 @@
 import type { ReactElement } from 'react';
 
 import { Prose } from '@components/cases/Prose';
-import { AppText, Card, Heading, Stack } from '@components/common';
+import { Card, Heading, Note, Stack } from '@components/common';
 import type { Role, TrialSetup } from '@core/models/Trial';
 import { useWords } from '@i18n/useWords';
-import { colors } from '@styles/theme';
 
 export function FactSheet({ trial }: { trial: TrialSetup }): ReactElement {
   const { t, language } = useWords();
@@ -24,9 +23,7 @@ export function OpposingSummary({ trial, role }: { trial: TrialSetup; role: Role
     <Card testID="opposing-summary">
       <Stack>
         <Heading>{t('court.record.opposingSummary')}</Heading>
-        <AppText size="small" color={colors.textMuted}>
-          {trial.parties[role === 'defense' ? 'prosecution' : 'defense'][language]}
-        </AppText>
+        <Note>{trial.parties[role === 'defense' ? 'prosecution' : 'defense'][language]}</Note>
       </Stack>
       <Prose size="body" text={trial.opposingSummary[role][language]} />
     </Card>

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Card, Row, Stack } from '@components/common';
+import { AppText, Card, Note, Row, Stack } from '@components/common';
 import { markedDays, type DayMark } from '@core/deadlines';
 import type { Deadline, HolidayTable, ServiceWay } from '@core/models/Deadline';
 import { useWords } from '@i18n/useWords';
@@ -42,13 +42,13 @@ export function CountingCard({ deadline, way, holidays }: CountingCardProps): Re
               <AppText size="small" bold>
                 {dayAndMonth(date, language)}
               </AppText>
-              <AppText size="small" color={colors.textMuted}>
+              <Note>
                 {t(`deadlines.counting.${stepOf(mark, deadline)}`, {
                   event: t(`deadlines.events.${deadline.event}.name`),
                   period: periodPhrase(words, deadline.period),
                   closed: holidays.names.get(date)?.[language] ?? t('deadlines.counting.weekend'),
                 })}
-              </AppText>
+              </Note>
             </Stack>
           </Row>
         ))}

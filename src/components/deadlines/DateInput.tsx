@@ -5,16 +5,8 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import {
-  AppText,
-  Button,
-  fieldStyles,
-  Icon,
-  Row,
-  Stack,
-  surfaces,
-  Tappable,
-} from '@components/common';
+import { AppText, Button, Icon, Row, Stack, surfaces, Tappable } from '@components/common';
+import { fieldStyles } from '@components/common/TextField';
 import { fromLocalDay, toLocalDay } from '@core/deadlines';
 import type { CalendarDate } from '@core/models/Deadline';
 import { useWords } from '@i18n/useWords';

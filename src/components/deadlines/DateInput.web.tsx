@@ -3,7 +3,8 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, fieldStyles } from '@components/common';
+import { AppText } from '@components/common';
+import { fieldStyles } from '@components/common/TextField';
 import { calendarDate } from '@core/deadlines';
 import { useWords } from '@i18n/useWords';
 import { colors } from '@styles/theme';

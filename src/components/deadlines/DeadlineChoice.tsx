@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Icon, Row, Stack, surfaces, Tappable } from '@components/common';
+import { AppText, Icon, Note, Row, Stack, surfaces, Tappable } from '@components/common';
 import { hasElapsed, standingOf } from '@core/deadlines';
 import type { CalendarDate, Deadline } from '@core/models/Deadline';
 import { useWords } from '@i18n/useWords';
@@ -28,9 +28,7 @@ export function DeadlineChoice({
   const { t, language } = useWords();
   return (
     <Stack role="radiogroup" aria-label={t('deadlines.result.severalHint')} gap="sm">
-      <AppText size="small" color={colors.textMuted}>
-        {t('deadlines.result.severalHint')}
-      </AppText>
+      <Note>{t('deadlines.result.severalHint')}</Note>
       {deadlines.map((deadline) => {
         const { rule, fileBy, openUntil } = deadline;
         const checked = deadline === chosen;

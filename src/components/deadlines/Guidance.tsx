@@ -1,27 +1,13 @@
 /** What the law says about a document and what to do about it, in titled sections. */
 
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { AppText, Banner, Card, Heading, Referral, Row, Stack } from '@components/common';
+import { AppText, Banner, Card, Note, Referral, Stack } from '@components/common';
+import { NumberedList } from '@components/common/NumberedList';
+import { Section } from '@components/common/Section';
 import type { DocumentType, Schedule } from '@core/models/Deadline';
 import { useWords } from '@i18n/useWords';
-import { colors, spacing } from '@styles/theme';
-
-export interface SectionProps {
-  title: string;
-  children: ReactNode;
-  testID: string;
-}
-
-export function Section({ title, children, testID }: SectionProps): ReactElement {
-  return (
-    <Stack gap="sm" testID={testID}>
-      <Heading>{title}</Heading>
-      {children}
-    </Stack>
-  );
-}
+import { colors } from '@styles/theme';
 
 export function Relief({ type }: { type: DocumentType }): ReactElement {
   const { t, language } = useWords();
@@ -63,11 +49,7 @@ export function Guidance({ schedule }: { schedule: Schedule }): ReactElement {
         <Card gap="md">
           {rules.map((rule) => (
             <Stack key={rule.id}>
-              {rules.length > 1 && (
-                <AppText size="small" color={colors.textMuted}>
-                  {rule.remedy[language]}
-                </AppText>
-              )}
+              {rules.length > 1 && <Note>{rule.remedy[language]}</Note>}
               <AppText bold>{rule.fileAt[language]}</AppText>
             </Stack>
           ))}
@@ -76,22 +58,14 @@ export function Guidance({ schedule }: { schedule: Schedule }): ReactElement {
       </Section>
 
       <Section title={t('deadlines.result.steps')} testID="next-steps">
-        <Card role="list" gap="md">
-          {type.nextSteps.map((step, index) => (
-            <Row key={step.en} role="listitem" style={styles.step}>
-              <AppText bold color={colors.navy} style={styles.number}>
-                {index + 1}
-              </AppText>
-              <AppText shrink>{step[language]}</AppText>
-            </Row>
-          ))}
+        <Card>
+          <NumberedList>
+            {type.nextSteps.map((step) => (
+              <AppText key={step.en}>{step[language]}</AppText>
+            ))}
+          </NumberedList>
         </Card>
       </Section>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { alignItems: 'flex-start' },
-  number: { flexShrink: 0, minWidth: spacing.lg },
-});

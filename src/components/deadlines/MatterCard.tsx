@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Icon, Row, Stack, surfaces, Tappable } from '@components/common';
+import { AppText, Icon, Note, Row, Stack, surfaces, Tappable } from '@components/common';
 import { leadingDeadline, standingOf } from '@core/deadlines';
 import type { CalendarDate, Schedule } from '@core/models/Deadline';
 import { useWords } from '@i18n/useWords';
@@ -34,9 +34,9 @@ export function MatterCard({ schedule, today, onOpen }: MatterCardProps): ReactE
           <AppText size="heading" bold>
             {matter.label}
           </AppText>
-          <AppText size="small" color={colors.textMuted}>
+          <Note>
             {type.title[language]}: {remedy[language]}
-          </AppText>
+          </Note>
         </Stack>
         <Icon name="chevron-forward" color={colors.text} />
       </Row>

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useController, type FieldPath } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Field, Options, TextField } from '@components/common';
+import { Banner, Options } from '@components/common';
 import { SelectField, type SelectOption } from '@components/common/SelectField';
+import { Field, TextField } from '@components/common/TextField';
 import {
   daysToOpen,
   isLongAgo,

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Cover } from '@components/cases/Cover';
 import { dayPhrase } from '@components/cases/Phrases';
-import { AppText, Button, Heading, Row, Stack, surfaces } from '@components/common';
+import { Button, Heading, Note, Row, Stack, surfaces } from '@components/common';
 import type { CaseListing } from '@core/models/Run';
 import { useWords } from '@i18n/useWords';
-import { colors, spacing } from '@styles/theme';
+import { spacing } from '@styles/theme';
 
 export interface ContinueCardProps {
   listing: CaseListing;
@@ -25,9 +25,9 @@ export function ContinueCard({ listing, onContinue }: ContinueCardProps): ReactE
       <Row spread wrap style={styles.foot}>
         <Stack style={styles.words}>
           {progress && (
-            <AppText size="small" color={colors.textMuted}>
+            <Note>
               {t('cases.standing.inProgress')} · {dayPhrase(words, progress.run)}
-            </AppText>
+            </Note>
           )}
           <Heading>{def.title[language]}</Heading>
         </Stack>

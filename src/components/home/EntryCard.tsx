@@ -3,7 +3,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Row, Stack, surfaces, Tappable, type IconName } from '@components/common';
+import {
+  AppText,
+  Icon,
+  Note,
+  Row,
+  Stack,
+  surfaces,
+  Tappable,
+  type IconName,
+} from '@components/common';
 import { colors, layout, radius, spacing } from '@styles/theme';
 
 export interface EntryCardProps {
@@ -26,9 +35,7 @@ export function EntryCard({ icon, title, detail, onPress, testID }: EntryCardPro
           <AppText size="heading" bold>
             {title}
           </AppText>
-          <AppText size="small" color={colors.textMuted}>
-            {detail}
-          </AppText>
+          <Note>{detail}</Note>
         </Stack>
         <Icon name="chevron-forward" color={colors.text} />
       </Row>

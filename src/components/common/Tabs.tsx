@@ -3,8 +3,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, surfaces, Tappable } from '@components/common';
 import { colors, spacing } from '@styles/theme';
+
+import { AppText } from './AppText';
+import { surfaces } from './Layout';
+import { Tappable } from './Tappable';
 
 export interface TabsProps<Tab extends string> {
   tabs: readonly { id: Tab; label: string }[];
