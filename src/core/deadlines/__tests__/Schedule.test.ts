@@ -92,6 +92,7 @@ describe('how it arrived', () => {
     ['admin-disposition', 'inbox', '11-03', '12-02'],
     ['admin-disposition', 'published', '11-17', '12-16'],
     ['admin-disposition', 'gazetted', '11-02', '12-01'],
+    ['admin-fine', 'gazetted', '11-02', '12-31'],
     ['labour-ruling', 'published', '11-17', '11-26'],
     ['criminal-judgment', 'unopened', '11-03', '11-09'],
   ])('%s, %s on 2 November, runs from %s to %s', (docType, arrival, start, end) => {
