@@ -9,7 +9,7 @@ import {
   type RecordFormat,
 } from '@services/storage/DeviceStore';
 
-export interface CollectionState<Value> {
+interface CollectionState<Value> {
   records: Readonly<Record<string, Value>>;
   loaded: boolean;
 }
@@ -34,7 +34,10 @@ interface StorageTrouble {
 
 export const useStorageTrouble = create<StorageTrouble>(() => ({ damaged: false, unsaved: {} }));
 
-const emptiers: (() => void)[] = [];
+const collections: { ready: Promise<void>; empty: () => void }[] = [];
+
+/** Set during an erasure, when a write would put back the whole of a record just removed. */
+let erasing: Promise<unknown> | undefined;
 
 function withEntry<Value>(
   record: Record<string, Value>,
@@ -67,6 +70,7 @@ export function createCollection<Value>(format: RecordFormat<Value>): Collection
     });
 
   async function save(id: string): Promise<boolean> {
+    if (erasing) await erasing;
     const saved =
       writable &&
       (await writeRecord(format, id, store.getState().records[id]).then(
@@ -79,9 +83,12 @@ export function createCollection<Value>(format: RecordFormat<Value>): Collection
     return saved;
   }
 
-  emptiers.push(() => {
-    writable = true;
-    store.setState({ records: {} });
+  collections.push({
+    ready,
+    empty() {
+      writable = true;
+      store.setState({ records: {} });
+    },
   });
 
   return {
@@ -103,9 +110,16 @@ export function dismissDamage(): void {
   useStorageTrouble.setState({ damaged: false });
 }
 
-/** Rejects when the device refuses, and then memory keeps showing what is still stored. */
-export async function eraseEverything(): Promise<void> {
+async function erase(): Promise<void> {
+  await Promise.all(collections.map(({ ready }) => ready));
   await eraseRecords();
-  for (const empty of emptiers) empty();
+  for (const { empty } of collections) empty();
   useStorageTrouble.setState(useStorageTrouble.getInitialState());
+}
+
+/** Rejects when the device refuses, and then memory keeps showing what is still stored. */
+export function eraseEverything(): Promise<void> {
+  const erased = erase().finally(() => (erasing = undefined));
+  erasing = Promise.allSettled([erased]);
+  return erased;
 }

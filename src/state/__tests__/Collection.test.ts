@@ -95,3 +95,29 @@ test('removing and erasing reach the device, and leave what is not ours', async 
   expect(notes.store.getState().records).toEqual({});
   expect(await AsyncStorage.getAllKeys()).toEqual(['another-app']);
 });
+
+test('a change that lands while everything is being erased brings nothing back', async () => {
+  const notes = createCollection(FORMAT);
+  await notes.update('a', () => note('private'));
+  let late;
+  AsyncStorage.removeItem.mockImplementationOnce(async (key) => {
+    await AsyncStorage.multiRemove([key]);
+    late = notes.update('a', (current) => current && note(...current.words, 'answer'));
+  });
+
+  await eraseEverything();
+  await late;
+  expect(await afterRestart()).toEqual({});
+});
+
+test('records that were still being read do not outlive an erasure', async () => {
+  await put('a', note('private'));
+  const stored = await AsyncStorage.multiGet(['casefork/notes/a']);
+  AsyncStorage.multiGet.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, 30, stored))
+  );
+
+  const notes = createCollection(FORMAT);
+  await Promise.all([eraseEverything(), notes.ready]);
+  expect(notes.store.getState().records).toEqual({});
+});
