@@ -10,7 +10,7 @@ export interface Identifier {
   text: string;
 }
 
-const GAP = String.raw`[\s.\-_/·ㆍ~]{0,3}`;
+const GAP = String.raw`[\s.\-_/·ㆍ・•∙~]{0,5}`;
 const DASH = String.raw`\s{0,2}-{1,2}\s{0,2}`;
 const MONTH = '(?:0[1-9]|1[0-2])';
 const DAY = String.raw`(?:0[1-9]|[12]\d|3[01])`;
@@ -20,6 +20,8 @@ const NOT_MONEY = String.raw`(?! ?(?:원(?![고심본래장])|won\b|KRW))`;
 // Only the shape is checked: a number with a slip in it still gives most of itself away.
 const REGISTRATION = [
   String.raw`(?:19|20)?\d\d${MONTH}${DAY}${DASH}\d{7}`,
+  String.raw`(?:19|20)\d\d[.\-]${MONTH}[.\-]${DAY}${DASH}[1-8]\d{6}${NOT_MONEY}`,
+  String.raw`\d\d${MONTH}${DAY}(?:, ?|[가-힣, ]{0,5}[뒷뒤][가-힣: ]{0,7})[1-8]\d{6}${NOT_MONEY}`,
   String.raw`(?:\d{6}${DASH}|\d\d[ .\-]?${MONTH}[ .\-]?${DAY}${GAP})[1-8][ \-]?\d{6}${NOT_MONEY}`,
   String.raw`\d(?: \d){5}${GAP}[1-8](?: \d){6}`,
 ];
@@ -30,9 +32,8 @@ const NUMERAL = String.raw`[\d０-９공영일이삼사오육칠팔구]`;
 const PHONE = [
   `0${SUBSCRIBER}`,
   String.raw`(?:\+ ?|00\d?)?82\)?${GAP}(?:\(0\) ?|\(?0?)${SUBSCRIBER}${NOT_MONEY}`,
-  String.raw`(?:010|0 1 0)(?:${GAP}\d){8}`,
+  String.raw`(?:[0Oo]1[0Oo]|0 1 0|[공영]일[공영])(?:${GAP}${NUMERAL}){8}`,
   String.raw`010, ?\d{4}, ?\d{4}`,
-  `[공영]일[공영](?:${GAP}${NUMERAL}){8}`,
   String.raw`\+[1-9](?:[ .\-()]{0,2}\d){9,13}${NOT_MONEY}`,
 ];
 
