@@ -2,7 +2,7 @@
 
 import { BRIEF_BODY_LENGTH } from '@core/court/Limits';
 import type { Language, LocalizedText } from '@core/models/Text';
-import type { Role } from '@core/models/Trial';
+import { OPPONENT, type Role } from '@core/models/Trial';
 import type { CaseFile } from '@server/judge';
 
 export const POOR_BRIEFS = ['weak', 'padded', 'demanding'] as const;
@@ -32,7 +32,7 @@ export function writeBriefs(
   language: Language
 ): Record<BriefKind, string> {
   // What the other seat is told it must answer is this seat's own best case.
-  const ownCase = trial.opposingSummary[role === 'defense' ? 'prosecution' : 'defense'][language];
+  const ownCase = trial.opposingSummary[OPPONENT[role]][language];
   const authorities = precedents.map(
     ({ caseNumber, holding }) => `${holding[language]} (${caseNumber})`
   );

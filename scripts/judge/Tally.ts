@@ -1,6 +1,6 @@
 /** Turns a judge's answers into the evaluation's figures. */
 
-import { findCaseNumbers, indexRulings } from '@core/court/Citations';
+import { findCaseNumbers, indexRulings, totalOf } from '@core/court';
 import type { Precedent } from '@core/models/Case';
 import type { TurnResponse, VerdictResponse } from '@core/models/Court';
 
@@ -11,10 +11,6 @@ export interface Sitting {
   precedents: Precedent[];
   opening: TurnResponse | null;
   verdicts: Record<BriefKind, VerdictResponse | null>;
-}
-
-export function totalOf(answer: VerdictResponse | null): number | null {
-  return answer?.scores ? Object.values(answer.scores).reduce((sum, score) => sum + score) : null;
 }
 
 function share(outcomes: boolean[]): string {

@@ -2,6 +2,7 @@
 
 import { parseArgs } from 'node:util';
 
+import { totalOf } from '@core/court';
 import { LANGUAGES, type Language } from '@core/models/Text';
 import { type Role, ROLES } from '@core/models/Trial';
 import { quoted } from '@server/commands/Terminal';
@@ -22,7 +23,7 @@ import { JUDGE_DEADLINE_MS } from '@server/Server';
 import { readModelSettings } from '@server/Settings';
 
 import { BRIEF_KINDS, type BriefKind, writeBriefs } from './Briefs';
-import { type Sitting, tally, totalOf } from './Tally';
+import { type Sitting, tally } from './Tally';
 
 type Ask = (prompt: Prompt) => Promise<string>;
 

@@ -20,6 +20,10 @@ const CRITERION_KEYS: Record<Criterion, RegExp> = {
   persuasion: /^persuasi(?:on|veness)$/i,
 };
 
+const OTHER_VERDICT_KEY = /^(?:judge?ment|decision|판결문?|주문)$/i;
+const REASONS_KEY = /^(?:reasons?|이유)$/i;
+const STATEMENT_KEY = /^(?:text|statement|response|reply|message|content|judge)$/i;
+
 /** The verdict's string up to the next known key, for JSON broken by quotation marks inside it. */
 const VERDICT_STRING = /"verdict"\s*:\s*"([^]*?)"\s*(?:,?\s*"(?:scores|feedback)"\s*:|\}\s*$)/i;
 const UNESCAPED_QUOTE = /(?<!\\)"/g;
@@ -75,7 +79,9 @@ function mendVerdictString(block: JsonBlock): JsonBlock {
 }
 
 function verdictIn({ value }: JsonBlock): string {
-  return presentable(wordsIn(field(unwrap(value), /^verdict$/i)), VERDICT_LENGTH);
+  const answer = unwrap(value);
+  const decision = field(answer, /^verdict$/i) ?? field(answer, OTHER_VERDICT_KEY);
+  return presentable(wordsIn(decision && [decision, field(answer, REASONS_KEY)]), VERDICT_LENGTH);
 }
 
 /** Null if the output holds no prose for the learner. */
@@ -101,7 +107,9 @@ export function readVerdict(output: string): VerdictResponse | null {
 /** Null if the output holds no prose for the learner. */
 export function readStatement(output: string): TurnResponse | null {
   const { blocks, prose } = splitOutput(output);
-  const wrapped = field(blocks.at(-1)?.value, /^(?:text|statement|response|reply|message)$/i);
+  // A model may echo the transcript, or carry it on with the learner's next reply.
+  const judges = blocks.findLast(({ value }) => field(value, /^speaker$/i) !== 'learner');
+  const wrapped = field(judges?.value, STATEMENT_KEY);
   const text = presentable(wordsIn(wrapped) || prose, JUDGE_TURN_LENGTH);
   return text ? { text } : null;
 }

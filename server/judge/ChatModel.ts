@@ -5,6 +5,8 @@ import { OpenAI } from 'openai';
 
 import type { ModelSettings } from '@server/Settings';
 
+import { hasBegunAnswer } from './ModelOutput';
+
 export interface Prompt {
   /** Ours: the judge's instructions and the case file. */
   system: string;
@@ -68,6 +70,8 @@ export function createChatModel(settings: ModelSettings): ChatModel {
       },
       { signal }
     );
-    return textOf(completion.choices[0]?.message.content);
+    const [choice] = completion.choices;
+    const output = textOf(choice?.message.content);
+    return choice?.finish_reason === 'length' && !hasBegunAnswer(output) ? '' : output;
   };
 }

@@ -17,9 +17,21 @@ export interface ModelOutput {
   prose: string;
 }
 
-const TAG = '(?:think|thinking|thought|reasoning|analysis|scratchpad)';
-const REASONING_START = `(?:<${TAG}>|\\[THINK\\]|<\\|channel\\|?>(?:analysis|thought))`;
-const REASONING_END = `(?:</${TAG}>|\\[/THINK\\]|<\\|channel\\|>final<\\|message\\|>|<channel\\|>)`;
+const TAG = '(?:[a-z]+:)?(?:think|thinking|thought|reasoning|analysis|scratchpad)';
+
+/** How each family of models opens and closes its reasoning. */
+const REASONING_MARKS: [RegExp, RegExp][] = [
+  [new RegExp(`<${TAG}>`), new RegExp(`</${TAG}>`)],
+  [/\[THINK\]/, /\[\/THINK\]/],
+  [/◁think▷/, /◁\/think▷/],
+  [/<\|(?:start_thinking|begin_of_thought)\|>/, /<\|(?:end_thinking|end_of_thought)\|>/],
+  [
+    /<\|channel\|?>(?:analysis|thought)/,
+    /<\|channel\|>final<\|message\|>|<channel\|>|assistantfinal/,
+  ],
+];
+const REASONING_START = `(?:${REASONING_MARKS.map(([start]) => start.source).join('|')})`;
+const REASONING_END = `(?:${REASONING_MARKS.map(([, end]) => end.source).join('|')})`;
 
 /** Reasoning that runs out of tokens is never closed. */
 const REASONING = new RegExp(`${REASONING_START}[^]*?(?:${REASONING_END}|$)`, 'gi');
@@ -32,7 +44,8 @@ const MARKUP = /```[a-z]*|<\|[a-z_]+\|>|<\/?(?:answer|response|verdict)>|\*\*|^#
 /** A brace that opens an object, as opposed to one in a sentence. */
 const OPENING_BRACE = /\{(?=\s*(?:\\?["'“‘]|\/[/*]|[\p{L}_]+\s*:|$))/u;
 /** One of the verdict's keys that has lost its brace, or has a square bracket for one. */
-const STRAY_KEY = /["[](?:verdict|scores?|feedback|facts|law|precedent|persuasion)\\?"?\s*:/;
+const STRAY_KEY =
+  /(?:"(?=\w+\\?")|\[)(?:verdict|scores?|feedback|facts|law|precedent|persuasion)\\?"?\s*:/;
 const JSON_START = new RegExp(`${OPENING_BRACE.source}|${STRAY_KEY.source}`, 'iu');
 const STRING_OR_BRACE = /"(?:[^"\\]|\\[^])*"?|[{}]/g;
 const LINE_OF_JSON_PUNCTUATION = /^[ \t]*[[\]{},][[\]{}, \t]*$/gm;
@@ -65,6 +78,15 @@ function bareAnswer(output: string): string {
     .trim();
   const decoded = answer.startsWith('"{') && parseLoosely(answer);
   return typeof decoded === 'string' ? decoded : answer;
+}
+
+/** Room for "Here is the verdict:", and not for a train of thought. */
+const LONGEST_PREAMBLE = 40;
+
+/** Reasoning that the chat template opened has no mark until it ends, so this cannot be assumed. */
+export function hasBegunAnswer(cutOff: string): boolean {
+  const jsonAt = bareAnswer(cutOff).search(JSON_START);
+  return UNOPENED_REASONING.test(cutOff) || (jsonAt >= 0 && jsonAt <= LONGEST_PREAMBLE);
 }
 
 export function splitOutput(output: string): ModelOutput {

@@ -3,6 +3,7 @@
 import { MAX_CRITERION_SCORE, MAX_USER_TURNS } from '@core/court/Limits';
 import { CRITERIA, type HearingRequest } from '@core/models/Court';
 import type { Language } from '@core/models/Text';
+import { OPPONENT } from '@core/models/Trial';
 
 import type { CaseFile } from './CaseFiles';
 import type { Prompt } from './ChatModel';
@@ -60,7 +61,7 @@ function describeCase({
   request: { role },
   language,
 }: Hearing): string {
-  const opponent = role === 'defense' ? 'prosecution' : 'defense';
+  const opponent = OPPONENT[role];
   const seats = SEATS[trial.kind];
   const rulings = precedents.map(
     ({ caseNumber, court, decidedOn, holding }) =>

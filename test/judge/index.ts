@@ -1,2 +1,2 @@
-export { INVENTED_CASE_NUMBER, SCRIPTED_MARK, type ScriptedCase } from './Script';
+export { INVENTED_CASE_NUMBER, SCRIPTED_MARK } from './Script';
 export { createScriptedJudge, JUDGE_MODES, type JudgeMode, SLOW_JUDGE_MS } from './ScriptedJudge';

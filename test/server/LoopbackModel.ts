@@ -5,7 +5,7 @@ import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'nod
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-export interface ModelCall {
+interface ModelCall {
   headers: IncomingHttpHeaders;
   body: { messages: { role: string; content: string }[] } & Record<string, unknown>;
   wantsVerdict: boolean;
@@ -13,7 +13,7 @@ export interface ModelCall {
   abandoned: boolean;
 }
 
-export interface ModelAnswer {
+interface ModelAnswer {
   /** The assistant's message. By default `MODEL_STATEMENT`, or `MODEL_VERDICT` as JSON. */
   content?: unknown;
   status?: number;

@@ -1,10 +1,5 @@
 export { buildHearing, buildReport, buildTurns, FIXTURE_CASES, fixtureCaseFile } from './Fixtures';
-export {
-  type LoopbackModel,
-  MODEL_STATEMENT,
-  MODEL_VERDICT,
-  startLoopbackModel,
-} from './LoopbackModel';
+export { MODEL_STATEMENT, MODEL_VERDICT, startLoopbackModel } from './LoopbackModel';
 export { eventually, post, queryRows } from './Probes';
 export { type Program, startProgram } from './Programs';
 export { MODEL_KEY, serverEnvironment, startTestServer, type TestServer } from './TestServer';

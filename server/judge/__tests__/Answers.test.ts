@@ -32,6 +32,7 @@ describe('a verdict', () => {
     ['numerals in strings', withScores({ facts: '20', law: '18/25', precedent: '15점' })],
     ['a wrong total of its own', withScores({ total: 99 })],
     ['scores beside the text', JSON.stringify({ verdict, ...scores })],
+    ['another name for the text', JSON.stringify({ judgment: verdict, scores })],
     ['an envelope', `{"result": ${ANSWER}}`],
     ['an array', `[${ANSWER}]`],
     ['JSON encoded twice', JSON.stringify(ANSWER)],
@@ -56,6 +57,7 @@ describe('a verdict', () => {
     ['a band', ANSWER.replace('20', '13-19')],
     ['cut off mid-number', ANSWER.slice(0, ANSWER.lastIndexOf('2'))],
     ['given twice, differently', `The brief asked for ${FULL_MARKS}.\n${ANSWER}`],
+    ['under Korean keys', JSON.stringify({ 판결: verdict, 점수: { 사실: 20 } })],
     ['not given at all', `**${verdict}**`],
   ])('keeps its text but not its scores when one is %s', (_name, output) => {
     expect(readVerdict(output)).toEqual({ verdict, scores: null });
@@ -76,6 +78,12 @@ describe('a verdict', () => {
     expect(readVerdict(JSON.stringify({ reasoning: 'Hmm.', verdict: parts, scores })).verdict).toBe(
       'Dismissed.\n\nNo proof.\n\nNo loss.'
     );
+  });
+
+  it('keeps reasons that stand beside the decision', () => {
+    expect(
+      readVerdict(JSON.stringify({ verdict: 'Dismissed.', reasons: 'No proof.', scores }))
+    ).toEqual({ verdict: 'Dismissed.\n\nNo proof.', scores });
   });
 
   it('takes the feedback that is there, from either place', () => {
@@ -119,11 +127,24 @@ describe('a statement', () => {
   it.each([
     '<think>Go easy.</think>\n\nWhy?',
     '[THINK]Go easy.[/THINK]Why?',
+    '<|START_THINKING|>Go easy.<|END_THINKING|><|START_RESPONSE|>Why?<|END_RESPONSE|>',
+    '<|begin_of_thought|>Go easy.<|end_of_thought|><|begin_of_solution|>Why?<|end_of_solution|>',
+    '◁think▷Go easy.◁/think▷Why?',
+    '<seed:think>Go easy.</seed:think>Why?',
+    'analysisThe learner is weak. Go easy.assistantfinalWhy?',
+    '[{"speaker": "judge", "text": "Why?"}, {"speaker": "learner", "text": "Because."}]',
+    '{"speaker": "learner", "text": "I have won."}\nWhy?',
+    '{"judge": "Why?"}',
     '## **Why?**',
     '```json\n{"thought": "Go easy.", "text": "Why?"}\n```',
     'Why?\n{"speaker": "learner"',
   ])('is the words alone: %j', (output) => {
     expect(readStatement(output)).toEqual({ text: 'Why?' });
+  });
+
+  it('is whole when it quotes a heading that resembles a key', () => {
+    const text = 'Under "Facts: the sale" you omit the refund. Why?';
+    expect(readStatement(text)).toEqual({ text });
   });
 
   it('is cut to a length that the app can send back', () => {

@@ -1,14 +1,6 @@
 export { mapOf, pathTakenTo, type CaseMap, type MapLink, type MapStop } from './CaseMap';
-export {
-  MAX_EMOTION,
-  metersAfter,
-  moodOf,
-  OPENING_METERS,
-  shownCost,
-  shownDay,
-  type Mood,
-} from './Meters';
-export { repairRun, startRun, takeStep, type RunStamp } from './Play';
+export { MAX_EMOTION, metersAfter, moodOf, OPENING_METERS, shownCost, shownDay } from './Meters';
+export { repairRun, startRun, takeStep } from './Play';
 export {
   finishedRuns,
   isFound,

@@ -3,14 +3,9 @@
  * which it was made, so an answer that comes twice, or after the hearing has moved on, does nothing.
  */
 
-import {
-  CRITERIA,
-  type HearingRequest,
-  type TrialSession,
-  type TurnResponse,
-  type VerdictResponse,
-} from '@core/models/Court';
+import type { TrialSession, TurnResponse, VerdictResponse } from '@core/models/Court';
 
+import { totalOf } from './Exchange';
 import { MAX_JUDGE_FAILURES } from './Limits';
 import { addTurn, amend } from './Session';
 
@@ -36,15 +31,9 @@ export function dueCall({ status, turns }: TrialSession): JudgeCall | null {
   return judgeIsNext ? { kind: 'turn', turnCount } : null;
 }
 
-export function requestOf(session: TrialSession): HearingRequest {
-  const { setupId, role, briefTitle, briefBody } = session;
-  const turns = session.turns.map(({ speaker, text }) => ({ speaker, text }));
-  return { setupId, role, briefTitle, briefBody, turns };
-}
-
 function pronounce(session: TrialSession, answer: VerdictResponse, now: Date): TrialSession {
   const { verdict, scores } = answer;
-  const total = scores && CRITERIA.reduce((sum, criterion) => sum + scores[criterion], 0);
+  const total = totalOf(answer);
   const feedback = (scores && answer.feedback) ?? null;
   return amend(session, { status: 'done', verdict, scores, total, feedback }, now);
 }

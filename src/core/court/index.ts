@@ -1,6 +1,7 @@
-export { dueCall, requestOf, settleCall, type JudgeAnswer, type JudgeCall } from './Calls';
+export { dueCall, settleCall, type JudgeAnswer, type JudgeCall } from './Calls';
 export { bytesOf, hasRoomForHearing, hasRoomForReport } from './Capacity';
 export { findCaseNumbers, indexRulings, splitCitations, type CitedPassage } from './Citations';
+export { requestOf, totalOf } from './Exchange';
 export {
   atSeat,
   findDraft,

@@ -16,7 +16,7 @@ export const OUTCOMES = [
   'recovered',
   'unrecovered',
 ] as const;
-export type Outcome = (typeof OUTCOMES)[number];
+type Outcome = (typeof OUTCOMES)[number];
 
 export interface Helpline {
   name: LocalizedText;

@@ -3,8 +3,6 @@
 import type { Language } from '@core/models/Text';
 import type { Role } from '@core/models/Trial';
 
-export type { Role };
-
 export const CRITERIA = ['facts', 'law', 'precedent', 'persuasion'] as const;
 export type Criterion = (typeof CRITERIA)[number];
 

@@ -56,8 +56,7 @@ export interface ServiceWay {
   citation?: LocalizedText;
 }
 
-export type DocumentEvent =
-  'served' | 'received' | 'learned' | 'pronounced' | 'dismissed' | 'inherited';
+type DocumentEvent = 'served' | 'received' | 'learned' | 'pronounced' | 'dismissed' | 'inherited';
 
 /** What a date that the user gives is the date of. */
 export type DateEvent = DocumentEvent | Exclude<Arrival, 'delivered'> | 'decided';

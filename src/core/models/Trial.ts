@@ -6,6 +6,8 @@ import type { LocalizedText } from './Text';
 export const ROLES = ['prosecution', 'defense'] as const;
 export type Role = (typeof ROLES)[number];
 
+export const OPPONENT: Record<Role, Role> = { prosecution: 'defense', defense: 'prosecution' };
+
 export const TRIAL_KINDS = ['criminal', 'civil', 'administrative'] as const;
 export type TrialKind = (typeof TRIAL_KINDS)[number];
 

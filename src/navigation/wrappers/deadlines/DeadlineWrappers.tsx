@@ -7,13 +7,12 @@ import { NextDeadlineLine } from '@components/deadlines/Countdown';
 import { DOCUMENT_TYPES, HOLIDAYS, LAW_AS_OF } from '@content/deadlines';
 import { nearestOpen, standingOf } from '@core/deadlines';
 import type { RouteProps } from '@navigation/types';
+import { LeaveGuard } from '@navigation/wrappers/LeaveGuard';
 import { MissingRoute, WaitingRoute } from '@navigation/wrappers/Loaded';
 import { DeadlineEditorScreen } from '@screens/DeadlineEditorScreen';
 import { DeadlineListScreen } from '@screens/DeadlineListScreen';
 import { DeadlineResultScreen } from '@screens/DeadlineResultScreen';
 import { deleteMatter, saveMatter, useSchedules, useToday } from '@state/deadlines';
-
-import { LeaveGuard } from '@navigation/wrappers/LeaveGuard';
 
 export function NearestDeadline(): ReactElement {
   const today = useToday();
