@@ -32,6 +32,12 @@ const zones = [
     message: 'See the layers in docs/architecture.md.',
   })),
   {
+    target: 'src/core',
+    from: 'node_modules',
+    except: ['date-fns', 'zod'],
+    message: 'The rules are pure: no React and no I/O.',
+  },
+  {
     target: ['api', 'server'],
     from: ['src/**/deadlines/**', 'src/**/Deadline*'],
     message: 'Deadline matters never leave the device.',
@@ -39,6 +45,10 @@ const zones = [
 ];
 
 const NETWORK = 'The network is reached only through the services handed to App.';
+const NETWORK_SYNTAX = [
+  '[source.value=/^(axios|expo.fetch)/]',
+  'MemberExpression[object.name=/^(globalThis|global|window|self|navigator)$/][property.name=/^(fetch|XMLHttpRequest|WebSocket|sendBeacon)$/]',
+].map((selector) => ({ selector, message: NETWORK }));
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'coverage', 'test-results']),
@@ -69,8 +79,9 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**', 'App.tsx'],
-    ignores: [...TESTS, 'src/styles/theme.ts'],
+    ignores: TESTS,
     rules: {
+      'import/no-nodejs-modules': 'error',
       'no-console': 'error',
       'no-restricted-globals': [
         'error',
@@ -78,13 +89,17 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
-        { selector: 'ImportDeclaration[source.value="axios"]', message: NETWORK },
+        ...NETWORK_SYNTAX,
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]',
           message: 'Take colours from the theme.',
         },
       ],
     },
+  },
+  {
+    files: ['src/styles/theme.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...NETWORK_SYNTAX] },
   },
   // Its one job is to decide when modules run, which an import cannot do.
   {
