@@ -4,6 +4,8 @@ const { compilerOptions } = require('./tsconfig.json');
 
 const SOURCE = '\\.[jt]sx?$';
 
+const [, babel] = expoPreset.transform[SOURCE];
+
 const shared = {
   moduleNameMapper: Object.fromEntries(
     Object.entries(compilerOptions.paths).map(([alias, [folder]]) => [
@@ -12,16 +14,15 @@ const shared = {
     ])
   ),
   transform: {
-    [SOURCE]: [
-      'babel-jest',
-      { ...expoPreset.transform[SOURCE][1], plugins: ['dynamic-import-node'] },
-    ],
+    [SOURCE]: ['babel-jest', { ...babel, plugins: ['dynamic-import-node'] }],
   },
 };
 
 module.exports = {
   // A first render compiles React Native, which takes a while with an empty cache.
   testTimeout: 60_000,
+  // Each further worker would compile it all again, at the same time.
+  maxWorkers: 1,
   projects: [
     {
       ...shared,
@@ -37,7 +38,16 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
       // In the app these arrive with the later chunk, before any screen that uses them.
       setupFilesAfterEnv: ['<rootDir>/src/i18n/LaterStrings.ts'],
+      transform: {
+        // Jest has no UI thread, so Reanimated's own functions need not be made into worklets.
+        '/node_modules/react-native-reanimated/.*\\.js$': [
+          'babel-jest',
+          { ...babel, presets: [[babel.presets[0], { worklets: false, reanimated: false }]] },
+        ],
+        ...shared.transform,
+      },
       transformIgnorePatterns: [
+        '/node_modules/.*/lib/commonjs/.*\\.js$',
         '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|pretendard))',
         '/node_modules/react-native-reanimated/plugin/',
         '/node_modules/@react-native/babel-preset/',
