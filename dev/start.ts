@@ -52,14 +52,18 @@ runCommand(async () => {
 
   const expo = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', __dirname, '--web', '--port', String(appPort)],
+    [require.resolve('expo/bin/cli'), 'start', '--web', '--port', String(appPort)],
     {
+      // Expo reads the favicon's path from the working folder.
+      cwd: __dirname,
       stdio: 'inherit',
       env: {
         BROWSER: 'none',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
+        // Everything compiles before Home, not behind the first tap on a case.
+        EXPO_NO_METRO_LAZY: '1',
         // Skips downloading the desktop debugger.
         EXPO_UNSTABLE_HEADLESS: '1',
         ...env,

@@ -1,12 +1,15 @@
 /** A document exhibit, drawn like a printed form. */
 
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Heading, Row, Stack } from '@components/common';
 import type { DocumentBlock, DocumentExhibit } from '@core/models/Exhibit';
 import { useWords } from '@i18n/useWords';
 import { colors, radius, spacing } from '@styles/theme';
+
+/** From here up, columns would break words and amounts, so a row's cells go one under another. */
+const LARGE_TEXT = 1.5;
 
 /** Roughly how wide text is set: a Hangul syllable takes the room of two Latin letters. */
 function breadth(text: string): number {
@@ -20,18 +23,19 @@ function columnWeight(cells: readonly string[]): number {
 }
 
 function Grid({ rows, headed }: { rows: string[][]; headed: 'row' | 'column' }): ReactElement {
+  const stacked = useWindowDimensions().fontScale >= LARGE_TEXT;
   const weights = rows[0]?.map((_, column) => columnWeight(rows.map((row) => row[column] ?? '')));
   return (
     <View role="table" style={styles.grid}>
       {rows.map((cells, row) => (
-        <View key={row} role="row" style={styles.row}>
+        <View key={row} role="row" style={[styles.row, !stacked && styles.sideBySide]}>
           {cells.map((cell, column) => {
             const heading = (headed === 'row' ? column : row) === 0;
             return (
               <View
                 key={column}
                 role={heading ? `${headed}header` : 'cell'}
-                style={[styles.cell, { flex: weights?.[column] }]}
+                style={[styles.cell, !stacked && { flex: weights?.[column] }]}
               >
                 <AppText
                   size={heading || cells.length > 2 ? 'caption' : 'small'}
@@ -109,9 +113,9 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   grid: { borderColor: colors.paperRule, borderLeftWidth: 1, borderTopWidth: 1 },
-  row: { flexDirection: 'row' },
+  row: { borderBottomWidth: 1, borderColor: colors.paperRule },
+  sideBySide: { flexDirection: 'row' },
   cell: {
-    borderBottomWidth: 1,
     borderColor: colors.paperRule,
     borderRightWidth: 1,
     justifyContent: 'center',

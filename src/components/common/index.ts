@@ -5,7 +5,6 @@ export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { CrashGuard } from './CrashGuard';
-export { ConfirmDialog } from './Dialog';
 export { Hero } from './Hero';
 export { Icon, type IconName } from './Icon';
 export { LanguageOptions } from './LanguageOptions';

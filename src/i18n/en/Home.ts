@@ -14,7 +14,7 @@ export const home = {
   court: 'Mock Court',
   courtHint: 'Argue before an AI judge',
   deadlines: 'Deadline Tool',
-  deadlinesHint: 'Count the days on a paper you received',
+  deadlinesHint: 'Find your last day to respond',
   settings: 'Settings',
   footer: 'Fictional cases. Not legal advice.',
 };

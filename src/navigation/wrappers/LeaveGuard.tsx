@@ -4,7 +4,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { ConfirmDialog } from '@components/common';
+import { ConfirmDialog } from '@components/common/Dialog';
 import { useWords } from '@i18n/useWords';
 
 export function LeaveGuard({ active }: { active: boolean }): ReactElement | null {

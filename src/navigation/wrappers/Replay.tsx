@@ -3,7 +3,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmDialog } from '@components/common';
+import { ConfirmDialog } from '@components/common/Dialog';
 import { isUnderWay } from '@core/cases';
 import type { Story } from '@core/models/Case';
 import type { PathStep } from '@core/models/Run';
