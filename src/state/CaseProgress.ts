@@ -4,11 +4,16 @@ import { z } from 'zod/v3';
 
 import { CATALOGUE } from '@content/Catalogue';
 import { CHOICE_LABELS } from '@core/models/Case';
-import type { CaseListing, CaseProgress } from '@core/models/Run';
+import type { CaseListing, CaseProgress, PathStep } from '@core/models/Run';
 
 import { createCollection } from './Collection';
 
-const path = z.array(z.object({ nodeId: z.string(), label: z.enum(CHOICE_LABELS) }));
+// A keen player has thousands of steps stored, and an object schema for each would hold Home up.
+const path = z.custom<PathStep[]>(
+  (steps) =>
+    Array.isArray(steps) &&
+    steps.every((step) => typeof step?.nodeId === 'string' && CHOICE_LABELS.includes(step.label))
+);
 const integer = z.number().int();
 const moment = z.string().datetime();
 

@@ -2,6 +2,7 @@
 
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 export interface Program {
@@ -12,6 +13,10 @@ export interface Program {
 }
 
 const ROOT = join(__dirname, '../..');
+// As `npm run server` has them, between `node` and its file.
+const NODE_FLAGS: string[] = JSON.parse(readFileSync(`${ROOT}/package.json`, 'utf8'))
+  .scripts.server.split(' ')
+  .slice(1, -1);
 const ADDRESS = /http:\/\/127\.0\.0\.1:\d+(?=\D)/;
 
 /** The program sees only the variables given, so a developer's own model is never called. */
@@ -20,7 +25,7 @@ export function startProgram(
   env: Record<string, string>,
   args: string[] = []
 ): Program {
-  const child = spawn(process.execPath, ['--require', 'tsx/cjs', path, ...args], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, path, ...args], {
     cwd: ROOT,
     env: { NODE_ENV: 'production', ...env },
   });
