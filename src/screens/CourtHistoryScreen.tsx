@@ -64,7 +64,7 @@ export function CourtHistoryScreen({
     >
       <FlatList
         data={hearings}
-        initialNumToRender={4}
+        initialNumToRender={3}
         windowSize={5}
         contentContainerStyle={[bodyColumn, styles.list]}
         renderItem={({ item }) => (

@@ -55,7 +55,7 @@ export function DeadlineListScreen({
         data={byUrgency(schedules, today)}
         keyExtractor={({ matter }) => matter.id}
         renderItem={({ item }) => <MatterCard schedule={item} today={today} onOpen={onOpen} />}
-        initialNumToRender={4}
+        initialNumToRender={3}
         maxToRenderPerBatch={5}
         windowSize={5}
         contentContainerStyle={[bodyColumn, styles.list]}
