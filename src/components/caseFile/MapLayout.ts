@@ -30,7 +30,7 @@ export interface MapLayout {
 }
 
 /** Without the short cuts: they settle no rank, and they are most of dagre's work. */
-function skeletonOf({ stops, links }: CaseMap): MapLink[] {
+function skeletonOf(stops: readonly MapStop[], links: readonly MapLink[]): MapLink[] {
   const beyond = new Map<string, Set<string>>();
   return [...stops].reverse().flatMap(({ id }) => {
     const outgoing = links.filter((link) => link.from === id);
@@ -38,6 +38,39 @@ function skeletonOf({ stops, links }: CaseMap): MapLink[] {
     beyond.set(id, new Set([...indirect, ...outgoing.map(({ to }) => to)]));
     return outgoing.filter(({ to }) => !indirect.has(to));
   });
+}
+
+/** By rank and then from the left. Here `y` counts ranks, and `x` is not yet fitted to the screen. */
+function rankStops(stops: readonly PlacedStop[], links: readonly MapLink[]): PlacedStop[] {
+  const leadsOn = new Set(links.map(({ from }) => from));
+  const scenes = stops.filter(({ id }) => leadsOn.has(id));
+  const graph = new graphlib.Graph();
+  graph.setGraph({ nodesep: GAP, edgesep: GAP, ranksep: 1, ranker: 'tight-tree' });
+  for (const { id } of scenes) graph.setNode(id, { width: SEEN.width, height: 0 });
+  for (const { from, to } of skeletonOf(
+    scenes,
+    links.filter((link) => leadsOn.has(link.to))
+  ))
+    graph.setEdge(from, to, {});
+  // Wrapping a rank undoes what a search for fewer crossings would gain.
+  layout(graph, { disableOptimalOrderHeuristic: true });
+  const placed = scenes.map((scene) => ({
+    ...scene,
+    x: graph.node(scene.id).x,
+    y: graph.node(scene.id).y,
+  }));
+
+  // An ending or a question mark needs no layout: it hangs beside the lowest scene that leads to it.
+  const lowestFirst = [...placed].sort((a, b) => b.y - a.y);
+  const hung = stops
+    .filter(({ id }) => !leadsOn.has(id))
+    .map((stop, index) => {
+      const incoming = links.filter(({ to }) => to === stop.id);
+      const { x, y } =
+        lowestFirst.find(({ id }) => incoming.some(({ from }) => from === id)) ?? stop;
+      return { ...stop, x: x + (index % 2 === 0 ? -SEEN.width : SEEN.width), y: y + 1 };
+    });
+  return [...placed, ...hung].sort((a, b) => a.y - b.y || a.x - b.x);
 }
 
 function spanOf(row: readonly PlacedStop[]): number {
@@ -63,21 +96,21 @@ export function layOutMap(map: CaseMap, width: number, fontScale: number): MapLa
   };
   const unseen = { width: UNSEEN_SIDE * scale, height: UNSEEN_SIDE * scale };
 
-  const graph = new graphlib.Graph();
-  graph.setGraph({ nodesep: GAP, edgesep: GAP, ranker: 'tight-tree' });
-  for (const stop of map.stops) graph.setNode(stop.id, { ...stop, ...(stop.node ? seen : unseen) });
-  for (const { from, to } of skeletonOf(map)) graph.setEdge(from, to, {});
-  // Wrapping a rank undoes what a search for fewer crossings would gain.
-  layout(graph, { disableOptimalOrderHeuristic: true });
-
-  const ranked = map.stops
-    .map(({ id }): PlacedStop => graph.node(id))
-    .sort((a, b) => a.y - b.y || a.x - b.x);
+  const sized = map.stops.map((stop) => ({
+    ...stop,
+    ...(stop.node ? seen : unseen),
+    row: 0,
+    x: 0,
+    y: 0,
+  }));
+  const ranked = rankStops(sized, map.links);
+  const leftmost = Math.min(...ranked.map(({ x }) => x)) - SEEN.width / 2;
+  const breadth = Math.max(...ranked.map(({ x }) => x)) + SEEN.width / 2 - leftmost;
   const rows = wrapRanks(ranked, room);
   const pitch = seen.height + ROW_GAP;
   const stops = rows.flatMap((members, row) => {
     // A row leans towards the side that dagre put it on, as far as there is room.
-    const lean = members.reduce((sum, { x }) => sum + x, 0) / members.length / graph.graph().width;
+    const lean = members.reduce((sum, { x }) => sum + x - leftmost, 0) / members.length / breadth;
     const left = GUTTER + (room - spanOf(members)) * lean;
     return members.map((stop, index) => ({
       ...stop,

@@ -21,9 +21,8 @@ function assignLanes({ stops, width }: MapLayout, links: readonly MapLink[]): La
   );
   const wanted = stops
     .map((target) => {
-      const first = stops.find(({ id }) =>
-        links.some(({ from, to }) => from === id && to === target.id)
-      );
+      const incoming = links.filter(({ to }) => to === target.id);
+      const first = stops.find(({ id }) => incoming.some(({ from }) => from === id));
       return { target, afterRow: (first ?? target).row };
     })
     .filter(({ target, afterRow }) => target.row - afterRow > 1)
