@@ -116,4 +116,4 @@ export function CasePlayScreen({
   );
 }
 
-const styles = StyleSheet.create({ stale: { opacity: 0 } });
+const styles = StyleSheet.create({ stale: { display: 'none' } });

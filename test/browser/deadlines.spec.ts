@@ -11,7 +11,7 @@ const RED = `rgb(${colors.danger
 
 test('check 10: Weekend shift', async ({ app }) => {
   await openAt(app, '/');
-  await expect(app.id('entry-deadlines')).toContainText('Count the days on a paper you received');
+  await expect(app.id('entry-deadlines')).toContainText('Find your last day to respond');
   await app.id('entry-deadlines').click();
   await expect(app.id('no-matters')).toContainText('No documents yet');
   await app.id('matter-add').click();
