@@ -15,6 +15,7 @@ const SLICES = [
   (): unknown => require('./wrappers/deadlines'),
   // The first date that is written loads the device's locale data.
   (): unknown => formatDate('2027-01-01', useWords.getState().language),
+  (): unknown => require('@components/caseFile/MapLayout').warmUpLayout(),
 ];
 
 export async function runLaterScreens(): Promise<typeof import('./LaterScreens')> {

@@ -121,3 +121,21 @@ export function layOutMap(map: CaseMap, width: number, fontScale: number): MapLa
   });
   return { width, height: rows.length * pitch, rowHeight: seen.height, stops };
 }
+
+/** dagre's first layout takes much longer than its second, so it is given a small one while idle. */
+export function warmUpLayout(): void {
+  const stops = Array.from({ length: 24 }, (_, index) => ({
+    id: String(index),
+    node: null,
+    onLatestPath: false,
+    decisive: false,
+  }));
+  const links = stops
+    .slice(1)
+    .map(({ id }, index): MapLink => ({
+      from: String(Math.max(0, index - 1)),
+      to: id,
+      kind: 'seen',
+    }));
+  layOutMap({ stops, links, scenes: 0, scenesSeen: 0 }, 0, 1);
+}
