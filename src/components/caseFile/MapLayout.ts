@@ -130,12 +130,10 @@ export function warmUpLayout(): void {
     onLatestPath: false,
     decisive: false,
   }));
-  const links = stops
-    .slice(1)
-    .map(({ id }, index): MapLink => ({
-      from: String(Math.max(0, index - 1)),
-      to: id,
-      kind: 'seen',
-    }));
+  const links = stops.slice(1).map(({ id }, index): MapLink => ({
+    from: String(Math.max(0, index - 1)),
+    to: id,
+    kind: 'seen',
+  }));
   layOutMap({ stops, links, scenes: 0, scenesSeen: 0 }, 0, 1);
 }
