@@ -23,7 +23,7 @@ export interface ModelSettings {
   key: string;
   maxTokens: number;
   maxTokensField: 'max_tokens' | 'max_completion_tokens';
-  /** Whether the verdict's shape is only described in the prompt, or also sent as a schema. */
+  /** Whether an answer's shape is only described in the prompt, or also sent as a schema. */
   verdictFormat: 'prompt' | 'json_schema';
 }
 

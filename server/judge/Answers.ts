@@ -11,6 +11,7 @@ import {
   type VerdictResponse,
 } from '@core/models/Court';
 
+import { spokenPart, STATEMENT_VOICE, VERDICT_VOICE } from './LooseProse';
 import { type JsonBlock, parseLoosely, presentable, splitOutput, wordsIn } from './ModelOutput';
 
 const CRITERION_KEYS: Record<Criterion, RegExp> = {
@@ -24,8 +25,9 @@ const OTHER_VERDICT_KEY = /^(?:judge?ment|decision|판결문?|주문)$/i;
 const REASONS_KEY = /^(?:reasons?|이유)$/i;
 const STATEMENT_KEY = /^(?:text|statement|response|reply|message|content|judge)$/i;
 
-/** The verdict's string up to the next known key, for JSON broken by quotation marks inside it. */
-const VERDICT_STRING = /"verdict"\s*:\s*"([^]*?)"\s*(?:,?\s*"(?:scores|feedback)"\s*:|\}\s*$)/i;
+/** The judge's string up to the next known key, for JSON broken by quotation marks inside it. */
+const SPOKEN_STRING =
+  /"(statement|verdict)"\s*:\s*"([^]*?)"\s*(?:,?\s*"(?:scores|feedback)"\s*:|\}\s*$)/i;
 const UNESCAPED_QUOTE = /(?<!\\)"/g;
 const ANOTHER_FIELD = /"[\p{L}\w ]+"\s*:\s*(?:["{[\d]|true|false|null)/u;
 
@@ -70,12 +72,19 @@ function readFeedback({ value }: JsonBlock): Feedback | undefined {
 }
 
 /** Judges quote the parties, and general repair often ends the string at the first such mark. */
-function mendVerdictString(block: JsonBlock): JsonBlock {
-  const text = VERDICT_STRING.exec(block.source)?.[1];
+function mendSpokenString(block: JsonBlock): JsonBlock {
+  const [, key, text] = SPOKEN_STRING.exec(block.source) ?? [];
   if (!text || ANOTHER_FIELD.test(text)) return block;
   const escaped = text.replace(UNESCAPED_QUOTE, '\\"');
   const source = block.source.replace(text, () => escaped);
-  return { source, value: parseLoosely(source) ?? parseLoosely(`{"verdict": "${escaped}"}`) };
+  return { source, value: parseLoosely(source) ?? parseLoosely(`{"${key}": "${escaped}"}`) };
+}
+
+/** The shape that the prompt gives is no answer, though a model may say it back to itself. */
+function answersIn(blocks: JsonBlock[]): JsonBlock[] {
+  return blocks
+    .map(mendSpokenString)
+    .filter(({ value }) => field(value, /^(?:statement|verdict)$/) !== 'string');
 }
 
 function verdictIn({ value }: JsonBlock): string {
@@ -87,10 +96,11 @@ function verdictIn({ value }: JsonBlock): string {
 /** Null if the output holds no prose for the learner. */
 export function readVerdict(output: string): VerdictResponse | null {
   const split = splitOutput(output);
-  const blocks = split.blocks.map(mendVerdictString);
+  const blocks = answersIn(split.blocks);
   // Beside a verdict field, prose is only chatter or untagged reasoning.
   const verdict =
-    blocks.map(verdictIn).findLast(Boolean) ?? presentable(split.prose, VERDICT_LENGTH);
+    blocks.map(verdictIn).findLast(Boolean) ??
+    presentable(spokenPart(split.prose, VERDICT_VOICE), VERDICT_LENGTH);
   if (!verdict) return null;
 
   // Two differing sets are a draft and its correction, or one quoted from a brief: no telling which.
@@ -104,12 +114,17 @@ export function readVerdict(output: string): VerdictResponse | null {
   };
 }
 
+function statementIn({ value }: JsonBlock): string {
+  // A model may echo the transcript, or carry it on with the learner's next reply.
+  if (field(value, /^speaker$/i) === 'learner') return '';
+  return presentable(wordsIn(field(value, STATEMENT_KEY)), JUDGE_TURN_LENGTH);
+}
+
 /** Null if the output holds no prose for the learner. */
 export function readStatement(output: string): TurnResponse | null {
   const { blocks, prose } = splitOutput(output);
-  // A model may echo the transcript, or carry it on with the learner's next reply.
-  const judges = blocks.findLast(({ value }) => field(value, /^speaker$/i) !== 'learner');
-  const wrapped = field(judges?.value, STATEMENT_KEY);
-  const text = presentable(wordsIn(wrapped) || prose, JUDGE_TURN_LENGTH);
+  const text =
+    answersIn(blocks).map(statementIn).findLast(Boolean) ??
+    presentable(spokenPart(prose, STATEMENT_VOICE), JUDGE_TURN_LENGTH);
   return text ? { text } : null;
 }

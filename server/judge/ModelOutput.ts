@@ -5,6 +5,8 @@ import { jsonrepair } from 'jsonrepair';
 import type { LengthLimit } from '@core/court/Limits';
 import { cleanText } from '@core/text';
 
+import { hasClosedReasoning, withoutTaggedReasoning } from './TaggedReasoning';
+
 export interface JsonBlock {
   source: string;
   /** Undefined if the source is beyond repair. */
@@ -17,37 +19,18 @@ export interface ModelOutput {
   prose: string;
 }
 
-const TAG = '(?:[a-z]+:)?(?:think|thinking|thought|reasoning|analysis|scratchpad)';
-
-/** How each family of models opens and closes its reasoning. */
-const REASONING_MARKS: [RegExp, RegExp][] = [
-  [new RegExp(`<${TAG}>`), new RegExp(`</${TAG}>`)],
-  [/\[THINK\]/, /\[\/THINK\]/],
-  [/◁think▷/, /◁\/think▷/],
-  [/<\|(?:start_thinking|begin_of_thought)\|>/, /<\|(?:end_thinking|end_of_thought)\|>/],
-  [
-    /<\|channel\|?>(?:analysis|thought)/,
-    /<\|channel\|>final<\|message\|>|<channel\|>|assistantfinal/,
-  ],
-];
-const REASONING_START = `(?:${REASONING_MARKS.map(([start]) => start.source).join('|')})`;
-const REASONING_END = `(?:${REASONING_MARKS.map(([, end]) => end.source).join('|')})`;
-
-/** Reasoning that runs out of tokens is never closed. */
-const REASONING = new RegExp(`${REASONING_START}[^]*?(?:${REASONING_END}|$)`, 'gi');
-/** Some chat templates open the reasoning themselves, so that only its end is in the output. */
-const UNOPENED_REASONING = new RegExp(`^[^]*${REASONING_END}`, 'i');
-
 /** Code fences, control tokens, answer tags, and the Markdown that the app would show as typed. */
 const MARKUP = /```[a-z]*|<\|[a-z_]+\|>|<\/?(?:answer|response|verdict)>|\*\*|^#{1,6} +/gim;
 
 /** A brace that opens an object, as opposed to one in a sentence. */
 const OPENING_BRACE = /\{(?=\s*(?:\\?["'“‘]|\/[/*]|[\p{L}_]+\s*:|$))/u;
-/** One of the verdict's keys that has lost its brace, or has a square bracket for one. */
+/** One of the answer's keys that has lost its brace, or has a square bracket for one. */
 const STRAY_KEY =
-  /(?:"(?=\w+\\?")|\[)(?:verdict|scores?|feedback|facts|law|precedent|persuasion)\\?"?\s*:/;
+  /(?:"(?=\w+\\?")|\[)(?:statement|verdict|scores?|feedback|facts|law|precedent|persuasion)\\?"?\s*:/;
 const JSON_START = new RegExp(`${OPENING_BRACE.source}|${STRAY_KEY.source}`, 'iu');
-const STRING_OR_BRACE = /"(?:[^"\\]|\\[^])*"?|[{}]/g;
+/** A model may abandon a draft without closing it, and begin again. */
+const FRESH_START = /(?=\{\s*"(?:statement|verdict)"\s*:)/i;
+const STRING_OR_BRACE = /"(?:[^"\\]|\\[^])*(")?|[{}]/g;
 const LINE_OF_JSON_PUNCTUATION = /^[ \t]*[[\]{},][[\]{}, \t]*$/gm;
 
 /** Where the object that opens `text` closes, or the end of the text if it never does. */
@@ -61,21 +44,29 @@ function endOfObject(text: string): number {
   return text.length;
 }
 
-export function parseLoosely(source: string): unknown {
+/** After a blank line, a string that never closes has run on into the model's second thoughts. */
+function withoutRunOn(source: string): string {
+  return source.replace(STRING_OR_BRACE, (token, closingQuote?: string) =>
+    closingQuote ? token : token.replace(/\n *\n[^]*/, '')
+  );
+}
+
+function attempt(parse: () => unknown): unknown {
   try {
-    return JSON.parse(jsonrepair(source));
+    return parse();
   } catch {
     return undefined;
   }
 }
 
+/** Repair comes second, since it refuses valid JSON whose last string has an unmatched bracket. */
+export function parseLoosely(source: string): unknown {
+  return attempt(() => JSON.parse(source)) ?? attempt(() => JSON.parse(jsonrepair(source)));
+}
+
 /** What is left once reasoning and markup are gone, and a second layer of JSON encoding undone. */
 function bareAnswer(output: string): string {
-  const answer = cleanText(output)
-    .replace(REASONING, '')
-    .replace(UNOPENED_REASONING, '')
-    .replace(MARKUP, '')
-    .trim();
+  const answer = withoutTaggedReasoning(cleanText(output)).replace(MARKUP, '').trim();
   const decoded = answer.startsWith('"{') && parseLoosely(answer);
   return typeof decoded === 'string' ? decoded : answer;
 }
@@ -86,29 +77,34 @@ const LONGEST_PREAMBLE = 40;
 /** Reasoning that the chat template opened has no mark until it ends, so this cannot be assumed. */
 export function hasBegunAnswer(cutOff: string): boolean {
   const jsonAt = bareAnswer(cutOff).search(JSON_START);
-  return UNOPENED_REASONING.test(cutOff) || (jsonAt >= 0 && jsonAt <= LONGEST_PREAMBLE);
+  return hasClosedReasoning(cutOff) || (jsonAt >= 0 && jsonAt <= LONGEST_PREAMBLE);
 }
 
 export function splitOutput(output: string): ModelOutput {
-  let rest = bareAnswer(output);
   const blocks: JsonBlock[] = [];
   let prose = '';
-  for (let start = rest.search(JSON_START); start >= 0; start = rest.search(JSON_START)) {
-    prose += rest.slice(0, start);
-    const opened = rest[start] === '{' ? rest.slice(start) : `{${rest.slice(start)}`;
-    const source = opened.slice(0, endOfObject(opened));
-    blocks.push({ source, value: parseLoosely(source) });
-    rest = opened.slice(source.length);
+  for (let rest of bareAnswer(output).split(FRESH_START)) {
+    for (let start = rest.search(JSON_START); start >= 0; start = rest.search(JSON_START)) {
+      prose += `${rest.slice(0, start)}\n\n`;
+      const opened = rest[start] === '{' ? rest.slice(start) : `{${rest.slice(start)}`;
+      const end = endOfObject(opened);
+      const source = withoutRunOn(opened.slice(0, end));
+      blocks.push({ source, value: parseLoosely(source) });
+      rest = opened.slice(end);
+    }
+    prose += rest;
   }
-  return { blocks, prose: (prose + rest).replace(LINE_OF_JSON_PUNCTUATION, '') };
+  return { blocks, prose: prose.replace(LINE_OF_JSON_PUNCTUATION, '') };
 }
+
+const UNSPOKEN_KEY = /think|thought|scratchpad|internal|private|hidden|^(?:plan|speaker|role)/i;
 
 /** Every string in a JSON value, as paragraphs. */
 export function wordsIn(value: unknown): string {
   if (typeof value === 'string') return value;
   if (typeof value !== 'object' || value === null) return '';
   return Object.entries(value)
-    .filter(([key]) => !/^(?:think|thought|scratchpad|internal|speaker|role)/i.test(key))
+    .filter(([key]) => !UNSPOKEN_KEY.test(key))
     .map(([, child]) => wordsIn(child))
     .join('\n\n');
 }

@@ -14,6 +14,7 @@ import {
   RUBRIC,
   SEATS,
   STANDARDS,
+  STATEMENT_FORMAT,
   TURN_TASKS,
   VERDICT_TASK,
 } from './Instructions';
@@ -34,6 +35,8 @@ function objectOf(properties: Record<string, JsonSchema>): JsonSchema {
 function perCriterion(value: JsonSchema): JsonSchema {
   return objectOf(Object.fromEntries(CRITERIA.map((criterion) => [criterion, value])));
 }
+
+const STATEMENT_SCHEMA = objectOf({ statement: { type: 'string' } });
 
 const VERDICT_SCHEMA = objectOf({
   verdict: { type: 'string' },
@@ -92,20 +95,32 @@ ${trial.issues[role].map((issue) => `- ${issue[language]}`).join('\n')}`;
 }
 
 // The task follows the record, so that the last words the model reads are ours.
-function buildPrompt(hearing: Hearing, task: string, ...extraSections: string[]): Prompt {
+function buildPrompt(
+  hearing: Hearing,
+  task: string,
+  answerSchema: JsonSchema,
+  ...extraSections: string[]
+): Prompt {
   const languageRule = LANGUAGE_RULES[hearing.language];
   return {
     system: [CONDUCT, describeCase(hearing), ...extraSections, languageRule].join('\n\n'),
     user: [quoteRecord(hearing.request), task, languageRule].join('\n\n'),
+    answerSchema,
   };
 }
 
+function turnTask({ turns }: HearingRequest): string {
+  const replies = turns.filter(({ speaker }) => speaker === 'user').length;
+  if (replies === 0) return TURN_TASKS.opening;
+  return replies < MAX_USER_TURNS ? TURN_TASKS.questioning : TURN_TASKS.closing;
+}
+
 export function buildTurnPrompt(hearing: Hearing): Prompt {
-  const replies = hearing.request.turns.filter(({ speaker }) => speaker === 'user').length;
-  if (replies === 0) return buildPrompt(hearing, TURN_TASKS.opening);
-  return buildPrompt(hearing, TURN_TASKS[replies < MAX_USER_TURNS ? 'questioning' : 'closing']);
+  const seat = SEATS[hearing.file.trial.kind][hearing.request.role];
+  const task = `Speak as the judge, to ${seat}. ${turnTask(hearing.request)} ${STATEMENT_FORMAT}`;
+  return buildPrompt(hearing, task, STATEMENT_SCHEMA);
 }
 
 export function buildVerdictPrompt(hearing: Hearing): Prompt {
-  return { ...buildPrompt(hearing, VERDICT_TASK, RUBRIC), answerSchema: VERDICT_SCHEMA };
+  return buildPrompt(hearing, VERDICT_TASK, VERDICT_SCHEMA, RUBRIC);
 }

@@ -1,0 +1,79 @@
+import * as fc from 'fast-check';
+
+import { readStatement, readVerdict } from '@server/judge/Answers';
+
+const QUESTION = 'Counsel, what shows that your client meant to deliver?';
+const KOREAN_QUESTION = '변호인은 고의가 없었다고 주장합니다. 그 근거는 무엇입니까?';
+const DECISION = 'The accused is not guilty.\n\nIntent was not proved.';
+const scores = { facts: 20, law: 18, precedent: 15, persuasion: 22 };
+
+const THOUGHTS = [
+  'Okay, so the user wants me to act as a judge.',
+  'We need to produce one question, under 120 words.',
+  'Here’s a thinking process:\n\n1. **Read the brief:**\n   - It is thin on intent.',
+  '**Choosing the point**\n\nThe refund feels secondary, and intent is the softer spot.',
+  'The licence question is still open. Best to stay calm and not lecture.',
+  'Which point is weakest?\n\nProbably intent. Something like "why did you lie?" would do.',
+  '학습자의 서면은 고의 부분이 약하다. 그 점을 물어야겠다.',
+  '약점을 하나만 골라야 하므로 송금 시점이 적절해 보입니다.',
+  '好的，用户是辩护人。',
+];
+
+describe.each(THOUGHTS)('reasoning such as %j', (thought) => {
+  it.each([QUESTION, KOREAN_QUESTION])('is dropped before the plain statement %j', (text) => {
+    expect(readStatement(`${thought}\n\n${text}`)).toEqual({ text });
+    expect(readStatement(`${thought}\nFinal answer: ${text}`)).toEqual({ text });
+  });
+
+  it('is dropped before a plain verdict', () => {
+    expect(readVerdict(`${thought}\n\n${DECISION}`)).toEqual({ verdict: DECISION, scores: null });
+  });
+});
+
+it('gives nothing when there is only reasoning, or the answer is run together with it', () => {
+  for (const output of [THOUGHTS.join('\n\n'), THOUGHTS[1], THOUGHTS[1] + QUESTION]) {
+    expect(readStatement(output)).toBeNull();
+    expect(readVerdict(`${output}\n${JSON.stringify({ scores })}`)).toBeNull();
+  }
+});
+
+it('drops a remark that follows the statement', () => {
+  expect(readStatement(`${QUESTION}\n\n(That is under 120 words.)`)).toEqual({ text: QUESTION });
+});
+
+it('does not take the prompt’s shape, said back, for an answer', () => {
+  const shape = 'The form is {"verdict": string, "scores": {"facts": integer}}.';
+  const answer = { verdict: DECISION, scores };
+  expect(readVerdict(`${shape}\n\n${JSON.stringify(answer)}`)).toEqual(answer);
+  expect(readStatement(`It is {"statement": string}.\n\n${QUESTION}`)).toEqual({ text: QUESTION });
+});
+
+it('does not read second thoughts as the rest of an abandoned draft', () => {
+  const draft = '{"statement": "Counsel, why\n\nSorry, that is wrong again.\n\n';
+  expect(readStatement(draft)).toEqual({ text: 'Counsel, why' });
+  expect(readStatement(draft + JSON.stringify({ statement: QUESTION }))).toEqual({
+    text: QUESTION,
+  });
+});
+
+it.each([
+  'All right, that answers my question. Let’s move to the refund. Why was it so late?',
+  'Let me press you on the dates.\n\nFraud turns on the day of payment. What happened then?',
+  '사용자는 해고 사유를 서면으로 알려야 합니다. 그 서면은 어디에 있습니까?',
+  'He wrote "I need to write to the user first". Why did he not?',
+])('keeps a plain statement whole although it resembles thinking: %j', (text) => {
+  expect(readStatement(text)).toEqual({ text });
+});
+
+it('shows the answer’s field alone, whatever is written around it or beside it', () => {
+  const unit = fc.constantFrom(...THOUGHTS, 'You see?', 'Guilty.', '"facts": ', '{', '"', '\n\n');
+  const aside = fc.string({ unit, maxLength: 6 });
+  fc.assert(
+    fc.property(aside, aside, aside, (before, reasoning, after) => {
+      const around = (answer) => `${before}\n${JSON.stringify({ ...answer, reasoning })}\n${after}`;
+      expect(readStatement(around({ statement: QUESTION }))).toEqual({ text: QUESTION });
+      expect(readVerdict(around({ verdict: DECISION, scores })).verdict).toBe(DECISION);
+    }),
+    { seed: 5, numRuns: 1000 }
+  );
+});
