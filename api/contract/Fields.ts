@@ -3,7 +3,7 @@
 import { z } from 'zod/v3';
 
 import type { LengthLimit } from '@core/court/Limits';
-import { cleanText, textLength } from '@core/text';
+import { cleanLength, cleanText } from '@core/text';
 
 /** A schema that turns unknown JSON into a `T`. */
 export type WireSchema<T> = z.ZodType<T, z.ZodTypeDef, unknown>;
@@ -23,9 +23,11 @@ export function oneOf<T extends string>(values: readonly [T, ...T[]]): WireSchem
 export function boundedText({ min, max }: LengthLimit): WireSchema<string> {
   return z.string().transform((raw, context) => {
     // Normalising is quadratic in a run of combining marks, so hopeless text is not measured.
-    const isHopeless = raw.trim().length > max * MAX_UNITS_PER_CHARACTER;
-    const length = isHopeless ? Infinity : textLength(raw);
-    if (length >= min && length <= max) return cleanText(raw);
+    if (raw.trim().length <= max * MAX_UNITS_PER_CHARACTER) {
+      const text = cleanText(raw);
+      const length = cleanLength(text);
+      if (length >= min && length <= max) return text;
+    }
     context.addIssue({ code: 'custom', message: `Must be ${min} to ${max} characters` });
     return z.NEVER;
   });

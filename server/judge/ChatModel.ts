@@ -1,7 +1,6 @@
 /** A language model behind the OpenAI-compatible chat-completions protocol. */
 
-import axios from 'axios';
-import { OpenAI } from 'openai';
+import { type Dispatcher, EnvHttpProxyAgent, request } from 'undici';
 
 import type { ModelSettings } from '@server/Settings';
 
@@ -12,8 +11,8 @@ export interface Prompt {
   system: string;
   /** The learner's words as quoted data, and the task. */
   user: string;
-  /** The JSON Schema of the answer, where JSON is wanted. */
-  answerSchema?: Record<string, unknown>;
+  /** The JSON Schema of the answer. */
+  answerSchema: Record<string, unknown>;
 }
 
 /** One attempt, until the signal ends it. Resolves with what the model wrote, which may be nothing. */
@@ -22,56 +21,56 @@ export type ChatModel = (prompt: Prompt, signal: AbortSignal) => Promise<string>
 /** Some servers answer in typed parts, with the model's reasoning in a part of its own. */
 type Content = string | { type: string; text?: string }[] | null | undefined;
 
+interface Completion {
+  choices: { finish_reason: string; message: { content: Content } }[];
+}
+
 function textOf(content: Content): string {
   if (!Array.isArray(content)) return content ?? '';
   return content.map((part) => (part.type === 'text' ? part.text : '')).join('');
 }
 
-/**
- * The client's transport. Node's own `fetch` keeps each finished request until a full garbage
- * collection, which costs memory and long pauses when many hearings are waiting.
- */
-const postWithAxios: typeof fetch = async (url, { body, headers, signal } = {}) => {
-  const { data, status } = await axios.post<string>(String(url), Buffer.from(String(body)), {
-    headers: Object.fromEntries(new Headers(headers)),
-    signal: signal ?? undefined,
-    responseType: 'text',
-    validateStatus: null,
-    maxRedirects: 0,
+function encodeRequest(settings: ModelSettings, { system, user, answerSchema }: Prompt): string {
+  return JSON.stringify({
+    model: settings.name,
+    messages: [
+      { role: 'system', content: system },
+      { role: 'user', content: user },
+    ],
+    [settings.maxTokensField]: settings.maxTokens,
+    response_format:
+      settings.verdictFormat === 'json_schema'
+        ? {
+            type: 'json_schema',
+            json_schema: { name: 'answer', strict: true, schema: answerSchema },
+          }
+        : undefined,
   });
-  return new Response(data, { status, headers: { 'content-type': 'application/json' } });
-};
+}
+
+async function readCompletion({ statusCode, body }: Dispatcher.ResponseData): Promise<string> {
+  if (statusCode >= 300) {
+    await body.dump();
+    throw Object.assign(new Error('The model refused the call.'), { status: statusCode });
+  }
+  const [choice] = ((await body.json()) as Completion).choices;
+  const output = textOf(choice?.message.content);
+  return choice?.finish_reason === 'length' && !hasBegunAnswer(output) ? '' : output;
+}
 
 export function createChatModel(settings: ModelSettings): ChatModel {
-  const client = new OpenAI({
-    baseURL: settings.url,
-    apiKey: settings.key,
-    fetch: postWithAxios,
-    maxRetries: 0,
-    // Left out, these would come from OPENAI_* variables, and debug logging prints each brief.
-    organization: null,
-    project: null,
-    logLevel: 'off',
-  });
+  const url = new URL(`${settings.url.replace(/\/$/, '')}/chat/completions`);
+  const headers = {
+    authorization: `Bearer ${settings.key}`,
+    'content-type': 'application/json',
+    'user-agent': 'Casefork',
+  };
+  const dispatcher = new EnvHttpProxyAgent();
 
-  return async ({ system, user, answerSchema: schema }, signal) => {
-    const completion = await client.chat.completions.create(
-      {
-        model: settings.name,
-        messages: [
-          { role: 'system', content: system },
-          { role: 'user', content: user },
-        ],
-        [settings.maxTokensField]: settings.maxTokens,
-        response_format:
-          schema && settings.verdictFormat === 'json_schema'
-            ? { type: 'json_schema', json_schema: { name: 'verdict', strict: true, schema } }
-            : undefined,
-      },
-      { signal }
-    );
-    const [choice] = completion.choices;
-    const output = textOf(choice?.message.content);
-    return choice?.finish_reason === 'length' && !hasBegunAnswer(output) ? '' : output;
+  // Not `fetch`, which keeps each finished request until a full garbage collection, and not `await`,
+  // which would keep the prompt for as long as the model takes.
+  return (prompt, signal) => {
+    const body = encodeRequest(settings, prompt);
+    return request(url, { method: 'POST', headers, body, signal, dispatcher }).then(readCompletion);
   };
 }

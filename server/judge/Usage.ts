@@ -20,12 +20,12 @@ const DAY_AS_TEXT = sql<string>`to_char(day, 'YYYY-MM-DD')`.as('day');
 // flushed. The price is that a crash of PostgreSQL itself can forget the last 0.6 seconds' calls.
 const WITHOUT_WAITING_FOR_DISK = sql`set_config('synchronous_commit', 'off', true)`.as('commit');
 
-/**
- * Takes one call from today's budget, and returns the day it was charged to, or null if the budget
- * is spent. Checking and counting are one statement, so that instances cannot race past the limit.
- */
-export async function reserveCall(db: Database, budget: number): Promise<string | null> {
-  const row = await db
+/** Takes one call from today's budget, and gives the day it was charged to, or null if none is left. */
+type ReserveCall = () => Promise<string | null>;
+
+/** Checking and counting are one statement, so that instances cannot race past the limit. */
+export function prepareReservation(db: Database, budget: number): ReserveCall {
+  const query = db
     .insertInto('judge_usage')
     .values({ day: TODAY, calls: 1 })
     .onConflict((conflict) =>
@@ -35,8 +35,8 @@ export async function reserveCall(db: Database, budget: number): Promise<string 
         .where('judge_usage.calls', '<', budget)
     )
     .returning([DAY_AS_TEXT, WITHOUT_WAITING_FOR_DISK])
-    .executeTakeFirst();
-  return row?.day ?? null;
+    .compile();
+  return async () => (await db.executeQuery(query)).rows[0]?.day ?? null;
 }
 
 export async function countMishap(

@@ -14,10 +14,10 @@ import {
   type ChatModel,
   countMishap,
   type Hearing,
+  prepareReservation,
   type Prompt,
   readStatement,
   readVerdict,
-  reserveCall,
 } from '@server/judge';
 
 interface HearingOptions {
@@ -49,6 +49,7 @@ function abortWhenPointless(reply: FastifyReply, deadlineMs: number): AbortSigna
 
 export async function hearingRoutes(app: FastifyInstance, options: HearingOptions): Promise<void> {
   const { db, model, caseFiles } = options;
+  const reserveCall = prepareReservation(db, options.dailyCallBudget);
 
   /** In the background: a statistic is not worth delaying or losing an answer for. */
   function count(day: string, mishap: 'failures' | 'malformed'): void {
@@ -68,7 +69,7 @@ export async function hearingRoutes(app: FastifyInstance, options: HearingOption
     const language = call.languages([...LANGUAGES]) === 'en' ? 'en' : 'ko';
     const signal = abortWhenPointless(reply, options.deadlineMs);
 
-    const day = await reserveCall(db, options.dailyCallBudget);
+    const day = await reserveCall();
     if (!day) throw BUDGET_SPENT;
 
     try {

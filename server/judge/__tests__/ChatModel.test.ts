@@ -19,18 +19,19 @@ beforeAll(async () => {
 beforeEach(() => loopback.reset());
 afterAll(() => loopback.close());
 
-it('sends the cap under its other name, and the schema where there is one, when set to', async () => {
+it('sends the cap under its other name, and the answer’s schema, when set to', async () => {
   await model({ system: 'Judge.', user: 'Decide.', answerSchema: { type: 'object' } }, signal);
-  await model({ system: 'Judge.', user: 'Ask.' }, signal);
-  const [verdict, turn] = loopback.calls.map(({ body }) => body);
-  expect(verdict.response_format).toMatchObject({
-    type: 'json_schema',
-    json_schema: { schema: { type: 'object' } },
-  });
-  expect(turn).toEqual({
+  expect(loopback.calls[0].body).toEqual({
     model: 'judge',
     max_completion_tokens: 300,
-    messages: expect.any(Array),
+    messages: [
+      { role: 'system', content: 'Judge.' },
+      { role: 'user', content: 'Decide.' },
+    ],
+    response_format: {
+      type: 'json_schema',
+      json_schema: { name: 'answer', strict: true, schema: { type: 'object' } },
+    },
   });
 });
 

@@ -1,1 +1,1 @@
-export { cleanText, textLength } from './Length';
+export { cleanLength, cleanText, textLength } from './Length';
