@@ -1,6 +1,6 @@
 /** A language model behind the OpenAI-compatible chat-completions protocol. */
 
-import { type Dispatcher, EnvHttpProxyAgent, request } from 'undici';
+import { create } from 'axios';
 
 import type { ModelSettings } from '@server/Settings';
 
@@ -48,29 +48,22 @@ function encodeRequest(settings: ModelSettings, { system, user, answerSchema }: 
   });
 }
 
-async function readCompletion({ statusCode, body }: Dispatcher.ResponseData): Promise<string> {
-  if (statusCode >= 300) {
-    await body.dump();
-    throw Object.assign(new Error('The model refused the call.'), { status: statusCode });
-  }
-  const [choice] = ((await body.json()) as Completion).choices;
+function outputOf({ choices: [choice] }: Completion): string {
   const output = textOf(choice?.message.content);
   return choice?.finish_reason === 'length' && !hasBegunAnswer(output) ? '' : output;
 }
 
 export function createChatModel(settings: ModelSettings): ChatModel {
-  const url = new URL(`${settings.url.replace(/\/$/, '')}/chat/completions`);
-  const headers = {
-    authorization: `Bearer ${settings.key}`,
-    'content-type': 'application/json',
-    'user-agent': 'Casefork',
-  };
-  const dispatcher = new EnvHttpProxyAgent();
-
-  // Not `fetch`, which keeps each finished request until a full garbage collection, and not `await`,
-  // which would keep the prompt for as long as the model takes.
-  return (prompt, signal) => {
-    const body = encodeRequest(settings, prompt);
-    return request(url, { method: 'POST', headers, body, signal, dispatcher }).then(readCompletion);
-  };
+  const client = create({
+    baseURL: settings.url,
+    headers: { authorization: `Bearer ${settings.key}`, 'content-type': 'application/json' },
+    maxRedirects: 0,
+  });
+  // Bytes and `then`, so that no string of the prompt stays on the heap while the model thinks.
+  return (prompt, signal) =>
+    client
+      .post<Completion>('/chat/completions', Buffer.from(encodeRequest(settings, prompt)), {
+        signal,
+      })
+      .then(({ data }) => outputOf(data));
 }
