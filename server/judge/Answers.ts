@@ -27,7 +27,7 @@ const STATEMENT_KEY = /^(?:text|statement|response|reply|message|content|judge)$
 
 /** The judge's string up to the next known key, for JSON broken by quotation marks inside it. */
 const SPOKEN_STRING =
-  /"(statement|verdict)"\s*:\s*"([^]*?)"\s*(?:,?\s*"(?:scores|feedback)"\s*:|\}\s*$)/i;
+  /"(statement|verdict)"\s*:\s*"([^]*?)"\s*(?:(?:,\s*)?"(?:scores|feedback)"\s*:|\}\s*$)/i;
 const UNESCAPED_QUOTE = /(?<!\\)"/g;
 const ANOTHER_FIELD = /"[\p{L}\w ]+"\s*:\s*(?:["{[\d]|true|false|null)/u;
 
@@ -39,7 +39,7 @@ function field(value: unknown, key: RegExp): unknown {
 /** Steps inside an envelope such as `{"result": {…}}`. */
 function unwrap(value: unknown): unknown {
   const children: unknown[] = typeof value === 'object' && value ? Object.values(value) : [];
-  return children.find((child) => field(child, /^verdict$/i) !== undefined) ?? value;
+  return [value, ...children].find((child) => field(child, /^verdict$/i) !== undefined) ?? value;
 }
 
 function scoreEntry(answer: unknown, criterion: Criterion): unknown {

@@ -29,7 +29,7 @@ const STRAY_KEY =
   /(?:"(?=\w+\\?")|\[)(?:statement|verdict|scores?|feedback|facts|law|precedent|persuasion)\\?"?\s*:/;
 const JSON_START = new RegExp(`${OPENING_BRACE.source}|${STRAY_KEY.source}`, 'iu');
 /** A model may abandon a draft without closing it, and begin again. */
-const FRESH_START = /(?=\{\s*"(?:statement|verdict)"\s*:)/i;
+const FRESH_START = /(?<!^|": ?\[?)\{\s*"(?:statement|verdict)"\s*:/i;
 const STRING_OR_BRACE = /"(?:[^"\\]|\\[^])*(")?|[{}]/g;
 const LINE_OF_JSON_PUNCTUATION = /^[ \t]*[[\]{},][[\]{}, \t]*$/gm;
 
@@ -80,21 +80,26 @@ export function hasBegunAnswer(cutOff: string): boolean {
   return hasClosedReasoning(cutOff) || (jsonAt >= 0 && jsonAt <= LONGEST_PREAMBLE);
 }
 
+/** The object that opens `text`, or the abandoned start of one. */
+function firstObject(text: string): string {
+  const whole = text.slice(0, endOfObject(text));
+  const restart = attempt(() => JSON.parse(whole)) ? -1 : whole.search(FRESH_START);
+  return restart < 0 ? whole : whole.slice(0, restart);
+}
+
 export function splitOutput(output: string): ModelOutput {
+  let rest = bareAnswer(output);
   const blocks: JsonBlock[] = [];
   let prose = '';
-  for (let rest of bareAnswer(output).split(FRESH_START)) {
-    for (let start = rest.search(JSON_START); start >= 0; start = rest.search(JSON_START)) {
-      prose += `${rest.slice(0, start)}\n\n`;
-      const opened = rest[start] === '{' ? rest.slice(start) : `{${rest.slice(start)}`;
-      const end = endOfObject(opened);
-      const source = withoutRunOn(opened.slice(0, end));
-      blocks.push({ source, value: parseLoosely(source) });
-      rest = opened.slice(end);
-    }
-    prose += rest;
+  for (let start = rest.search(JSON_START); start >= 0; start = rest.search(JSON_START)) {
+    prose += `${rest.slice(0, start)}\n\n`;
+    const opened = rest[start] === '{' ? rest.slice(start) : `{${rest.slice(start)}`;
+    const object = firstObject(opened);
+    const source = withoutRunOn(object);
+    blocks.push({ source, value: parseLoosely(source) });
+    rest = opened.slice(object.length);
   }
-  return { blocks, prose: prose.replace(LINE_OF_JSON_PUNCTUATION, '') };
+  return { blocks, prose: (prose + rest).replace(LINE_OF_JSON_PUNCTUATION, '') };
 }
 
 const UNSPOKEN_KEY = /think|thought|scratchpad|internal|private|hidden|^(?:plan|speaker|role)/i;

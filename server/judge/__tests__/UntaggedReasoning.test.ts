@@ -37,6 +37,28 @@ it('gives nothing when there is only reasoning, or the answer is run together wi
   }
 });
 
+it('never tears a plain verdict’s last words from its decision', () => {
+  const aside = 'Had he lied, he would be guilty.';
+  expect(readVerdict(`Thank you.\n\n${DECISION}\n\n${aside}`).verdict).toBe(
+    `${DECISION}\n\n${aside}`
+  );
+  expect(readVerdict(`Thank you.\n\nMr Pyeon stands acquitted.\n\n${aside}`)).toBeNull();
+});
+
+it('keeps a plain verdict that speaks of the learner', () => {
+  const verdict = 'Not guilty. The learner argued well.';
+  expect(readVerdict(verdict)).toEqual({ verdict, scores: null });
+});
+
+it('does not take a draft in another field for the answer', () => {
+  const notes = { statement: 'Go easy.', verdict: 'Maybe guilty.' };
+  expect(readStatement(JSON.stringify({ statement: QUESTION, notes })).text).toBe(QUESTION);
+  expect(readVerdict(JSON.stringify({ verdict: DECISION, scores, notes }))).toEqual({
+    verdict: DECISION,
+    scores,
+  });
+});
+
 it('drops a remark that follows the statement', () => {
   expect(readStatement(`${QUESTION}\n\n(That is under 120 words.)`)).toEqual({ text: QUESTION });
 });
@@ -60,6 +82,8 @@ it.each([
   'All right, that answers my question. Let’s move to the refund. Why was it so late?',
   'Let me press you on the dates.\n\nFraud turns on the day of payment. What happened then?',
   '사용자는 해고 사유를 서면으로 알려야 합니다. 그 서면은 어디에 있습니까?',
+  '사용자가 사직을 요청했다는 증거는 어디에 있습니까?',
+  'Counsel, walk the court step by step through the refund. Why was it late?',
   'He wrote "I need to write to the user first". Why did he not?',
 ])('keeps a plain statement whole although it resembles thinking: %j', (text) => {
   expect(readStatement(text)).toEqual({ text });
