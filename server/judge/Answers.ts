@@ -77,14 +77,19 @@ function mendSpokenString(block: JsonBlock): JsonBlock {
   if (!text || ANOTHER_FIELD.test(text)) return block;
   const escaped = text.replace(UNESCAPED_QUOTE, '\\"');
   const source = block.source.replace(text, () => escaped);
-  return { source, value: parseLoosely(source) ?? parseLoosely(`{"${key}": "${escaped}"}`) };
+  return {
+    ...block,
+    source,
+    value: parseLoosely(source) ?? parseLoosely(`{"${key}": "${escaped}"}`),
+  };
 }
 
-/** The shape that the prompt gives is no answer, though a model may say it back to itself. */
+/** The likeliest answer comes last. The prompt's own shape, said back, is none. */
 function answersIn(blocks: JsonBlock[]): JsonBlock[] {
   return blocks
     .map(mendSpokenString)
-    .filter(({ value }) => field(value, /^(?:statement|verdict)$/) !== 'string');
+    .filter(({ value }) => field(value, /^(?:statement|verdict)$/) !== 'string')
+    .sort((a, b) => Number(b.isQuoted) - Number(a.isQuoted));
 }
 
 function verdictIn({ value }: JsonBlock): string {

@@ -17,14 +17,16 @@ const SELF_TALK = anyOf(
   /\b(?:json|rubric|system prompt|the (?:instructions|task|prompt) (?:is|says?|asks?)|\d+ (?:words|chars|characters))\b/,
   /루브릭|프롬프트|합니다체|\d+자 (?:이내|이하|안)|(?:생각|추론) ?과정/,
   /(?:답변|응답|발언|판결문)을 (?:작성|구성|생성)|한국어로 (?:답|작성)|야겠(?:다|어|군)\.|[ 해어펴]보자\./,
-  /用户|我需要/
+  /用户|我需要/,
+  // A server that strips control tokens leaves the reasoning and the answer run together.
+  /[a-z가-힣]{2}\.(?:[가-힣]|(?:counsel|the|that|your?)\b)/
 );
 
 /** Signs only in a line that does not open in court. In labour law, 사용자 is the employer. */
 const MUSING = anyOf(
-  /\blearner(?:['’]s|:)? \w|\bthe user\b|\bstep by step/,
-  /^\W*(?:okay|ok|alright|hmm+|oh|wait|actually|maybe|probably|also|good|let me)\b/,
-  /\bI(?:['’](?:ll|m|ve|d)| need| should| \w+n['’]t)\b|\b\d+(?:, \d+){3}\b/,
+  /\blearner(?:['’]s|:)? \w|\bthe user\b(?! of)|\bstep by step/,
+  /^\W*(?:okay|ok|alright|hmm+|oh|wait|actually|maybe|probably|also|let me(?! explain| remind| add))\b/,
+  /\bI(?:['’](?:ll|m|ve|d)| need(?! to (?:hear|know))| should(?! add| explain)| \w+n['’]t)\b|\b\d+(?:, \d+){3}\b/,
   /학습자|사용자[가는의] [^.]*(?:요청|원한|원하|역할)/,
   /^\W{0,2}(?:음|흠|아|좋아|잠깐)[,.…]|(?:것 같다|하면 된다|겠다|[하주두가]자)\./
 );

@@ -11,6 +11,8 @@ export interface JsonBlock {
   source: string;
   /** Undefined if the source is beyond repair. */
   value: unknown;
+  /** Whether it stands in the middle of a sentence, as a draft in a train of thought does. */
+  isQuoted: boolean;
 }
 
 export interface ModelOutput {
@@ -92,12 +94,14 @@ export function splitOutput(output: string): ModelOutput {
   const blocks: JsonBlock[] = [];
   let prose = '';
   for (let start = rest.search(JSON_START); start >= 0; start = rest.search(JSON_START)) {
-    prose += `${rest.slice(0, start)}\n\n`;
+    const before = rest.slice(0, start);
     const opened = rest[start] === '{' ? rest.slice(start) : `{${rest.slice(start)}`;
     const object = firstObject(opened);
     const source = withoutRunOn(object);
-    blocks.push({ source, value: parseLoosely(source) });
     rest = opened.slice(object.length);
+    const isQuoted = /\S ?$/.test(before) && /^.*\p{L}/u.test(rest);
+    blocks.push({ source, value: parseLoosely(source), isQuoted });
+    prose += `${before}\n\n`;
   }
   return { blocks, prose: (prose + rest).replace(LINE_OF_JSON_PUNCTUATION, '') };
 }

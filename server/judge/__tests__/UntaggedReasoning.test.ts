@@ -74,6 +74,16 @@ it('does not take a draft in another field for the answer', () => {
   });
 });
 
+it('does not take a draft in a later sentence for the answer', () => {
+  const output = `${JSON.stringify({ statement: QUESTION })}\nNext, {"statement": "Why?"} may do.`;
+  expect(readStatement(output)).toEqual({ text: QUESTION });
+});
+
+it('refuses reasoning that is run together with the statement', () => {
+  expect(readStatement(`Provide final.${QUESTION}`)).toBeNull();
+  expect(readStatement(`최종 출력 생성.${KOREAN_QUESTION}`)).toBeNull();
+});
+
 it('does not take the prompt’s shape, said back, for an answer', () => {
   const shape = 'The form is {"verdict": string, "scores": {"facts": integer}}.';
   const answer = { verdict: DECISION, scores };
