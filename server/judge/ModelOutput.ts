@@ -32,6 +32,7 @@ const STRAY_KEY =
 const JSON_START = new RegExp(`${OPENING_BRACE.source}|${STRAY_KEY.source}`, 'iu');
 /** A model may abandon a draft without closing it, and begin again. */
 const FRESH_START = /(?<!^|": ?\[?)\{\s*"(?:statement|verdict)"\s*:/i;
+const UNFINISHED_SPEECH = /"(?:statement|verdict)"\s*:\s*"(?:[^"\\{}]|\\[^])+$/;
 const STRING_OR_BRACE = /"(?:[^"\\]|\\[^])*(")?|[{}]/g;
 const LINE_OF_JSON_PUNCTUATION = /^[ \t]*[[\]{},][[\]{}, \t]*$/gm;
 
@@ -97,7 +98,7 @@ export function splitOutput(output: string): ModelOutput {
     const before = rest.slice(0, start);
     const opened = rest[start] === '{' ? rest.slice(start) : `{${rest.slice(start)}`;
     const object = firstObject(opened);
-    const source = withoutRunOn(object);
+    const source = withoutRunOn(object).replace(UNFINISHED_SPEECH, '$&…');
     rest = opened.slice(object.length);
     const isQuoted = /\S ?$/.test(before) && /^.*\p{L}/u.test(rest);
     blocks.push({ source, value: parseLoosely(source), isQuoted });

@@ -93,7 +93,7 @@ it('does not take the prompt’s shape, said back, for an answer', () => {
 
 it('does not read second thoughts as the rest of an abandoned draft', () => {
   const draft = '{"statement": "Counsel, why\n\nSorry, that is wrong again.\n\n';
-  expect(readStatement(draft)).toEqual({ text: 'Counsel, why' });
+  expect(readStatement(draft)).toEqual({ text: 'Counsel, why…' });
   expect(readStatement(draft + JSON.stringify({ statement: QUESTION }))).toEqual({
     text: QUESTION,
   });
