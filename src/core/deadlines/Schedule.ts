@@ -40,6 +40,12 @@ function within(limit: Deadline | undefined, deadline: Deadline): Deadline {
   return limit.fileBy > deadline.fileBy ? { ...deadline, openUntil: limit.fileBy } : limit;
 }
 
+/** A type's question picks one set of rules: those marked `onlyIfYes`, or else the rest. */
+function rulesOf({ question, rules }: DocumentType, { answer }: DeadlineMatter): DeadlineRule[] {
+  const yes = question !== undefined && answer !== 'no';
+  return rules.filter(({ onlyIfYes = false }) => onlyIfYes === yes);
+}
+
 export function scheduleOf(
   matter: DeadlineMatter,
   type: DocumentType,
@@ -50,8 +56,7 @@ export function scheduleOf(
   const servedOn = wait ? daysAfter(matter.receivedOn, wait) : matter.receivedOn;
   if (type.limitedFrom && servedOn < type.limitedFrom) return { matter, type, way, deadlines: [] };
 
-  const deadlines = type.rules
-    .filter((rule) => !rule.onlyIfYes || matter.answer !== 'no')
+  const deadlines = rulesOf(type, matter)
     .map((rule) => {
       const { periodValue, periodUnit } = rule;
       const startsNextDay = rule.startsNextDay && wait === undefined;

@@ -98,7 +98,7 @@ export const deadlines = {
     dismissed: {
       name: 'Dismissal took effect',
       question: 'When did the dismissal take effect?',
-      hint: 'If you are unsure, use your last working day.',
+      hint: 'If the date was set in advance, or you are unsure, use your last working day.',
     },
     inherited: {
       name: 'Learned of the inheritance',

@@ -79,7 +79,7 @@ export const deadlines: Translation<typeof english> = {
     dismissed: {
       name: '해고일',
       question: '해고의 효력이 생긴 날은 언제인가요?',
-      hint: '확실하지 않으면 마지막으로 근무한 날을 고르세요.',
+      hint: '해고일을 미리 통보받았거나 확실하지 않으면 마지막으로 근무한 날을 고르세요.',
     },
     inherited: {
       name: '상속을 안 날',

@@ -151,14 +151,25 @@ describe('an agency decision', () => {
   });
 });
 
-test('a second decision not to prosecute leads with the ten days for court review', () => {
+test('a second decision not to prosecute leaves only the ten days for court review', () => {
   const notice = { docType: 'non-prosecution', receivedOn: '2027-01-05' };
   expect(dates({ ...notice, answer: 'no' })).toEqual([['appeal', '2027-02-04', '2027-02-04']]);
-  expect(dates({ ...notice, answer: 'yes' })[0]).toEqual([
-    'court-review',
-    '2027-01-15',
-    '2027-01-15',
-  ]);
+  const second = { ...notice, answer: 'yes' };
+  expect(dates(second)).toEqual([['court-review', '2027-01-15', '2027-01-15']]);
+  expect(nearestOpen([schedule(second)], '2027-01-16')).toBeUndefined();
+});
+
+test.each([
+  ['civil-ruling', '재항고', 20],
+  ['admin-disposition', '소청심사', 30],
+  ['admin-appeal-ruling', '교원소청심사', 30],
+  ['dismissal', '소청심사', 30],
+])('the guidance on %s warns that %s gives only %i days', (docType, name, days) => {
+  const { caution, nextSteps } = findDocumentType(docType);
+  expect([caution, ...nextSteps]).toContainEqual({
+    ko: expect.stringMatching(`${name}.* ${days}일`),
+    en: expect.stringMatching(`${name}.* ${days} days`),
+  });
 });
 
 test('a police notice has a limit only from 2 October 2026', () => {
