@@ -32,7 +32,7 @@ const MUSING = anyOf(
 );
 
 /** A quotation may be a party's words or a draft, so it says nothing of who is speaking. */
-const QUOTATION = /"[^"]*"|“[^”]*”/g;
+const QUOTATION = /"[^"]*"|“[^“”]*”/g;
 const FIRST_SENTENCE = /^[^.?!]*.?/;
 const HANGUL_SENTENCE = /[가-힣][.?]$/;
 const ENGLISH_PHRASE = /\b(?:[a-z]+,? ){4}/i;
@@ -59,7 +59,7 @@ export const VERDICT_VOICE: Voice = {
   opening: anyOf(
     /^\[?(?:(?:final )?(?:verdict|judge?ment|decision)|판 ?결문?|주 ?문) *(?:[:.\]]|$)/,
     /^(?:not )?guilty\b(?![^.]*\?)|\b(?:(?:the|this) court|I) (?:finds?|holds?|rules?|acquits?|convicts?|has heard)\b/,
-    /^(?!so\b|if\b).{0,40}\b(?:is|are|stands) (?:found )?(?:(?:not )?guilty|acquitted|convicted|dismissed|upheld)/,
+    /(?:^|\. )(?!so\b|if\b).{0,40}\b(?:is|are|stands) (?:found )?(?:(?:not )?guilty|acquitted|convicted|dismissed|upheld)/,
     /^(?:(?:본 |이 )?(?:법원|재판부)|피고|원고)[^.]*(?:[무유]죄|기각|취소)|(?:선고(?:합|하겠습)|[무유]죄(?:입|로 [가-힣]+))니다/
   ),
   closing: /./,
