@@ -40,6 +40,15 @@ function skeletonOf(stops: readonly MapStop[], links: readonly MapLink[]): MapLi
   });
 }
 
+export function firstLeadingTo(
+  target: MapStop,
+  among: readonly PlacedStop[],
+  links: readonly MapLink[]
+): PlacedStop | undefined {
+  const incoming = links.filter(({ to }) => to === target.id);
+  return among.find(({ id }) => incoming.some(({ from }) => from === id));
+}
+
 /** By rank and then from the left. Here `y` counts ranks, and `x` is not yet fitted to the screen. */
 function rankStops(stops: readonly PlacedStop[], links: readonly MapLink[]): PlacedStop[] {
   const leadsOn = new Set(links.map(({ from }) => from));
@@ -65,9 +74,7 @@ function rankStops(stops: readonly PlacedStop[], links: readonly MapLink[]): Pla
   const hung = stops
     .filter(({ id }) => !leadsOn.has(id))
     .map((stop, index) => {
-      const incoming = links.filter(({ to }) => to === stop.id);
-      const { x, y } =
-        lowestFirst.find(({ id }) => incoming.some(({ from }) => from === id)) ?? stop;
+      const { x, y } = firstLeadingTo(stop, lowestFirst, links) ?? stop;
       return { ...stop, x: x + (index % 2 === 0 ? -SEEN.width : SEEN.width), y: y + 1 };
     });
   return [...placed, ...hung].sort((a, b) => a.y - b.y || a.x - b.x);

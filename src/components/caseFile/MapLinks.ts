@@ -3,7 +3,7 @@
 import type { MapLink } from '@core/cases';
 import { spacing } from '@styles/theme';
 
-import { ROW_GAP, type MapLayout, type PlacedStop } from './MapLayout';
+import { firstLeadingTo, ROW_GAP, type MapLayout, type PlacedStop } from './MapLayout';
 
 const LANE_WIDTH = 6;
 
@@ -21,8 +21,7 @@ function assignLanes({ stops, width }: MapLayout, links: readonly MapLink[]): La
   );
   const wanted = stops
     .map((target) => {
-      const incoming = links.filter(({ to }) => to === target.id);
-      const first = stops.find(({ id }) => incoming.some(({ from }) => from === id));
+      const first = firstLeadingTo(target, stops, links);
       return { target, afterRow: (first ?? target).row };
     })
     .filter(({ target, afterRow }) => target.row - afterRow > 1)

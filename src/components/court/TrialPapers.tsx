@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Prose } from '@components/cases/Prose';
 import { Card, Heading, Note, Stack } from '@components/common';
-import type { Role, TrialSetup } from '@core/models/Trial';
+import { OPPONENT, type Role, type TrialSetup } from '@core/models/Trial';
 import { useWords } from '@i18n/useWords';
 
 export function FactSheet({ trial }: { trial: TrialSetup }): ReactElement {
@@ -23,7 +23,7 @@ export function OpposingSummary({ trial, role }: { trial: TrialSetup; role: Role
     <Card testID="opposing-summary">
       <Stack>
         <Heading>{t('court.record.opposingSummary')}</Heading>
-        <Note>{trial.parties[role === 'defense' ? 'prosecution' : 'defense'][language]}</Note>
+        <Note>{trial.parties[OPPONENT[role]][language]}</Note>
       </Stack>
       <Prose size="body" text={trial.opposingSummary[role][language]} />
     </Card>
