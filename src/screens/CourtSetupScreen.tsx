@@ -14,6 +14,7 @@ import {
 } from '@components/common';
 import { Section } from '@components/common/Section';
 import { SelectField } from '@components/common/SelectField';
+import type { ReportDesk } from '@components/court/AiLabels';
 import { Docket } from '@components/court/Docket';
 import { seatName } from '@components/court/Phrases';
 import { ScoreTrend } from '@components/court/ScoreTrend';
@@ -30,6 +31,7 @@ export interface CourtSetupScreenProps {
   trial: TrialSetup;
   role: Role;
   hearings: readonly TrialSession[];
+  desk: ReportDesk;
   onPickCase: (caseId: string) => void;
   onPickRole: (role: Role) => void;
   onWrite: () => void;
@@ -43,6 +45,7 @@ export function CourtSetupScreen({
   trial,
   role,
   hearings,
+  desk,
   onPickCase,
   onPickRole,
   onWrite,
@@ -118,7 +121,7 @@ export function CourtSetupScreen({
         )}
         {belowFold && (
           <>
-            {trend.length > 0 && <ScoreTrend trend={trend} onOpen={onOpen} />}
+            {trend.length > 0 && <ScoreTrend trend={trend} desk={desk} onOpen={onOpen} />}
             <FactSheet trial={trial} />
             <OpposingSummary trial={trial} role={role} />
             <Referral notice={t('court.notice')} />

@@ -115,7 +115,7 @@ export function VerdictScreen({
               </NumberedList>
             </Card>
             {scores && trend.length > 1 && (
-              <ScoreTrend trend={trend} currentId={id} onOpen={onOpen} />
+              <ScoreTrend trend={trend} currentId={id} desk={desk} onOpen={onOpen} />
             )}
             <Referral notice={t('court.notice')} />
           </>

@@ -31,6 +31,19 @@ test('check 8: Offline report', async ({ app, context, server }) => {
   expect((await app.stored(`reports/${rows[0].id}`)).status).toBe('sent');
 });
 
+test('the latest score can be reported from the chart of scores', async ({ app, server }) => {
+  await app.open('/court', {
+    records: storedHearings(decided()),
+    controls: { serverUrl: server.url },
+  });
+  await expect(app.id('score-trend').getByTestId('ai-notice')).toContainText('may be wrong');
+  await report(app, 'nonsense');
+  await expect(app.id('score-trend').getByTestId('report-status')).toContainText('Report sent');
+  expect(await queryRows(server.databaseUrl, 'select * from reports')).toMatchObject([
+    { reason: 'nonsense', turn_index: -1, session_id: 'one' },
+  ]);
+});
+
 test('through the real client, server and database to a model, and on to the operator', async ({
   app,
   server,

@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Heading, Row, Tappable } from '@components/common';
 import type { ScoredSession } from '@core/court';
 import { MAX_TOTAL_SCORE } from '@core/court/Limits';
+import { VERDICT_TURN_INDEX } from '@core/models/Court';
 import { useWords } from '@i18n/useWords';
 import { colors, radius, spacing } from '@styles/theme';
 
-import { AiBadge } from './AiLabels';
+import { AiBadge, AiNotice, type ReportDesk } from './AiLabels';
 
 const COLUMNS = 5;
 const FULL_HEIGHT = 80;
@@ -17,17 +18,19 @@ const FULL_HEIGHT = 80;
 export interface ScoreTrendProps {
   /** Oldest first. */
   trend: readonly ScoredSession[];
-  /** The hearing to pick out. By default the latest. */
+  /** The hearing to pick out, and to report. By default the latest. */
   currentId?: string;
+  desk: ReportDesk;
   onOpen: (session: ScoredSession) => void;
 }
 
-export function ScoreTrend({ trend, currentId, onOpen }: ScoreTrendProps): ReactElement {
+export function ScoreTrend({ trend, currentId, desk, onOpen }: ScoreTrendProps): ReactElement {
   const { t } = useWords();
   const current = currentId ? trend.findIndex(({ id }) => id === currentId) : trend.length - 1;
+  const sessionId = trend[current]?.id;
   const first = Math.max(0, Math.min(current - 2, trend.length - COLUMNS));
   return (
-    <Card gap="md" testID="score-trend">
+    <Card gap="md" style={styles.card} testID="score-trend">
       <Row spread>
         <Heading shrink>{t('court.trend.title')}</Heading>
         <AiBadge />
@@ -54,14 +57,20 @@ export function ScoreTrend({ trend, currentId, onOpen }: ScoreTrendProps): React
           );
         })}
       </Row>
-      <AppText size="caption" color={colors.ai}>
-        {t('court.trend.notice')}
-      </AppText>
+      <View>
+        <AppText size="caption" color={colors.textMuted}>
+          {t('court.trend.hint')}
+        </AppText>
+        {sessionId !== undefined && (
+          <AiNotice sessionId={sessionId} turnIndex={VERDICT_TURN_INDEX} desk={desk} />
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
   chart: { alignItems: 'flex-end' },
   column: { alignItems: 'center', gap: spacing.xs, minWidth: '18%' },
   bar: {

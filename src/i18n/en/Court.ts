@@ -139,7 +139,7 @@ export const court = {
   },
   trend: {
     title: 'Your scores from this seat',
-    notice: 'AI scores may be wrong. Open one to read or report it.',
+    hint: 'Tap a score to read its verdict.',
     attempt: 'No. {{number}}',
     up: 'Up {{count}} on last time',
     down: 'Down {{count}} on last time',

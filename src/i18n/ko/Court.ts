@@ -129,7 +129,7 @@ export const court: Translation<typeof english> = {
   },
   trend: {
     title: '이 자리에서 받은 점수',
-    notice: 'AI가 매긴 점수는 틀릴 수 있습니다. 점수를 누르면 판결을 읽거나 신고할 수 있습니다.',
+    hint: '점수를 누르면 그 판결을 읽을 수 있습니다.',
     attempt: '{{number}}회',
     up: '지난번보다 {{count}}점 상승',
     down: '지난번보다 {{count}}점 하락',

@@ -40,20 +40,25 @@ function Setup({ navigation, route }: RouteProps<'CourtSetup'>): ReactElement {
   return (
     <WithStory caseId={caseId}>
       {({ trial }) => (
-        <CourtSetupScreen
-          listings={listings}
-          trial={trial}
-          role={role}
-          hearings={hearings}
-          onPickCase={(picked) => navigation.setParams({ caseId: picked })}
-          onPickRole={setRole}
-          onWrite={() =>
-            startBrief(navigation, 'navigate', { setupId: trial.id, role, ...BLANK_BRIEF })
-          }
-          onOpen={(session) => openSession(navigation, session)}
-          onOpenHistory={openHistory}
-          onBack={navigation.goBack}
-        />
+        <Reporting>
+          {(desk) => (
+            <CourtSetupScreen
+              listings={listings}
+              trial={trial}
+              role={role}
+              hearings={hearings}
+              desk={desk}
+              onPickCase={(picked) => navigation.setParams({ caseId: picked })}
+              onPickRole={setRole}
+              onWrite={() =>
+                startBrief(navigation, 'navigate', { setupId: trial.id, role, ...BLANK_BRIEF })
+              }
+              onOpen={(session) => openSession(navigation, session)}
+              onOpenHistory={openHistory}
+              onBack={navigation.goBack}
+            />
+          )}
+        </Reporting>
       )}
     </WithStory>
   );
