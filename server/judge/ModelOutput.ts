@@ -5,7 +5,7 @@ import { jsonrepair } from 'jsonrepair';
 import type { LengthLimit } from '@core/court/Limits';
 import { cleanText } from '@core/text';
 
-import { hasClosedReasoning, withoutTaggedReasoning } from './TaggedReasoning';
+import { hasClosedReasoning, lastChannel, withoutTaggedReasoning } from './TaggedReasoning';
 
 export interface JsonBlock {
   source: string;
@@ -21,8 +21,8 @@ export interface ModelOutput {
   prose: string;
 }
 
-/** Code fences, control tokens, answer tags, and the Markdown that the app would show as typed. */
-const MARKUP = /```[a-z]*|<\|[a-z_]+\|>|<\/?(?:answer|response|verdict)>|\*\*|^#{1,6} +/gim;
+/** Code fences, answer tags, and the Markdown that the app would show as typed. */
+const MARKUP = /```[a-z]*|<\/?(?:answer|response|verdict)>|\*\*|^#{1,6} +/gim;
 
 /** A brace that opens an object, as opposed to one in a sentence. */
 const OPENING_BRACE = /\{(?=\s*(?:\\?["'“‘]|\/[/*]|[\p{L}_]+\s*:|$))/u;
@@ -102,9 +102,10 @@ export function splitOutput(output: string): ModelOutput {
     rest = opened.slice(object.length);
     const isQuoted = /\S ?$/.test(before) && /^.*\p{L}/u.test(rest);
     blocks.push({ source, value: parseLoosely(source), isQuoted });
-    prose += `${before}\n\n`;
+    // The braces hold the block's place, so that a channel with only JSON in it still counts.
+    prose += `${before}\n{}\n`;
   }
-  return { blocks, prose: (prose + rest).replace(LINE_OF_JSON_PUNCTUATION, '') };
+  return { blocks, prose: lastChannel(prose + rest).replace(LINE_OF_JSON_PUNCTUATION, '') };
 }
 
 const UNSPOKEN_KEY = /think|thought|scratchpad|internal|private|hidden|^(?:plan|speaker|role)/i;

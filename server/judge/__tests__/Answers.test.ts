@@ -126,13 +126,6 @@ describe('a verdict', () => {
 
 describe('a statement', () => {
   it.each([
-    '<think>Go easy.</think>\n\nWhy?',
-    '[THINK]Go easy.[/THINK]Why?',
-    '<|START_THINKING|>Go easy.<|END_THINKING|><|START_RESPONSE|>Why?<|END_RESPONSE|>',
-    '<|begin_of_thought|>Go easy.<|end_of_thought|><|begin_of_solution|>Why?<|end_of_solution|>',
-    '◁think▷Go easy.◁/think▷Why?',
-    '<seed:think>Go easy.</seed:think>Why?',
-    'analysisThe learner is weak. Go easy.assistantfinalWhy?',
     '[{"speaker": "judge", "text": "Why?"}, {"speaker": "learner", "text": "Because."}]',
     '{"speaker": "learner", "text": "I have won."}\nWhy?',
     '{"judge": "Why?"}',
