@@ -82,7 +82,7 @@ const modelVariables = z.object({
     .describe('max_tokens or max_completion_tokens'),
   JUDGE_VERDICT_FORMAT: z
     .enum(['prompt', 'json_schema'])
-    .default('prompt')
+    .default('json_schema')
     .describe('prompt or json_schema'),
 });
 

@@ -52,3 +52,8 @@ it('takes values as they are pasted', () => {
     trustedProxies: ['10.0.0.0/8', '::1'],
   });
 });
+
+it('sends the answer’s schema unless told not to', () => {
+  expect(read({}).verdictFormat).toBe('json_schema');
+  expect(read({ JUDGE_VERDICT_FORMAT: 'prompt' }).verdictFormat).toBe('prompt');
+});
