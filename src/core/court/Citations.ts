@@ -3,8 +3,9 @@
 import type { Precedent } from '@core/models/Case';
 
 import { foldTyping } from './Folding';
+import { WON } from './Screening';
 
-/** The mark between a case number's year and its serial, with its romanisations. */
+/** The common marks between a case number's year and its serial, with their romanisations. */
 // prettier-ignore
 const MARKS: Record<string, string[]> = {
   도: ['do'], 다: ['da'], 두: ['du', 'doo'], 마: ['ma'], 모: ['mo'], 므: ['meu'], 스: ['seu'],
@@ -22,12 +23,19 @@ const SPELLINGS = new Map(
 );
 
 const CASE_NUMBER =
-  /(?<!\d)((?:19|20|42)\d\d|[5-9]\d)[ -]?([가-힣]{1,2}|[a-z]{2,8}(?:-[a-z]{2,5})?)[ -]?(?=(\d+))/gi;
-const JOINED = /^(?: ?\([가-힣]{2}\))? ?[,·ㆍ/] ?(\d+)/;
-/** What follows a number that is a sum, a count or a date. */
-const QUANTITY =
-  /^(?:[천백]?만 ?원|원(?![심고])|[억천년월일개명회건번분층%]|,\d{3}(?!\d)|\.\d|\. \d\d?\.| won\b)/;
-const YEAR = /^(?:19|20)\d\d$/;
+  /(?<!\d)((?:19|20|42)\d\d|[5-9]\d)[ -]{0,2}([가-힣]{1,3}?|[a-z]{2,10}(?:[ -][a-z]{2,6})??\.?)[ -]{0,2}(?:제 ?|no\. ?)?(?=(\d+))/gi;
+/** Units, particles and months, which also stand between two numbers. */
+const NOT_A_MARK =
+  /^(?:[년월원만억천백조항층번제에]|(?:[일호동개명회건대의은는이을를와과]|부터|까지|또는|내지|학년도|to)$|jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)/i;
+const BEFORE_A_RULING = /(?:선고|\. ?자) ?$/;
+const AFTER_A_RULING = /^[번호]? ?(?:판결|결정|사건|전원합의체|\((?:병합|본소|반소|참가)\))/;
+const JOINED = /^(?: ?\([가-힣]{2}\))? ?(?:,? ?(?:and|및)|[,·ㆍ/&와과]) {0,2}(\d+)/;
+/** A number that is a sum, a count, a date or an article. 번 also follows a serial. */
+const QUANTITY = new RegExp(
+  String.raw`^(?:\d\d?0*번|\d+(?:백?만 ?원|${WON}|[억천여년월일개명회건분층조항%]|,\d{3}(?!\d)|\.\d|\. \d\d?\.))`
+);
+/** A day, a year or a round figure. */
+const EVERYDAY_NUMBER = /^(?:\d\d?|(?:19|20)\d\d|\d+00)$/;
 /** Joined cases were filed together, so their serials lie close. */
 const NEARBY = 50;
 
@@ -40,11 +48,32 @@ interface Mention {
   joined: boolean;
 }
 
+/** The less a match looks like the court's own spelling, the more its context has to vouch for it. */
+function isCaseNumber(match: RegExpExecArray, commonMark: string | undefined): boolean {
+  const [lead, year = '', spelling = '', serial = ''] = match;
+  const [before, rest] = [
+    match.input.slice(0, match.index),
+    match.input.slice(match.index + lead.length),
+  ];
+  const spaced = lead.includes(' ');
+  if (commonMark && !spaced) return true;
+  if (NOT_A_MARK.test(spelling)) return false;
+  if (BEFORE_A_RULING.test(before.slice(-4)) || AFTER_A_RULING.test(rest.slice(serial.length)))
+    return true;
+  if (QUANTITY.test(rest)) return false;
+  // With a short year, a rare mark is likelier a number plate: 52가1234.
+  if (!commonMark) return !spaced && year.length === 4;
+  // A mark of one syllable may be a plain word: "2000도 5", "in 2026 no 302".
+  return commonMark.length > 1 || (serial.length > 1 && !/^(?:no\.?|N[Oo]\.)$/.test(spelling));
+}
+
 function continues(first: string, serial: string, after: string): boolean {
-  if (serial.length !== first.length || QUANTITY.test(after)) return false;
+  if (AFTER_A_RULING.test(after)) return true;
+  if (QUANTITY.test(serial + after)) return false;
   const distance = Number(serial) - Number(first);
-  const couldBeADate = serial.length < 3 || YEAR.test(serial);
-  return !couldBeADate || (distance > 0 && distance < NEARBY);
+  const sameLength = serial.length === first.length;
+  if (EVERYDAY_NUMBER.test(serial)) return sameLength && distance > 0 && distance < NEARBY;
+  return sameLength || serial.length > 3;
 }
 
 function joinedTo(folded: string, prefix: string, first: string, from: number): Mention[] {
@@ -61,17 +90,14 @@ function mentionsIn(text: string): Mention[] {
   const mentions: Mention[] = [];
   for (const match of folded.matchAll(CASE_NUMBER)) {
     const [lead, year = '', spelling = '', serial = ''] = match;
-    const mark = SPELLINGS.get(spelling.toLowerCase().replace('-', ''));
+    const mark = SPELLINGS.get(spelling.toLowerCase().replace(/[ .-]/g, ''));
     const [start, end] = [match.index, match.index + lead.length + serial.length];
-    // With a space in it, it may be plain prose: "2000도 500만 원", "in 2026 no 302".
-    const couldBeProse =
-      serial.length < 2 || /^no$/i.test(spelling) || QUANTITY.test(folded.slice(end));
-    if (!mark || (lead.includes(' ') && couldBeProse)) continue;
+    if (!isCaseNumber(match, mark)) continue;
 
     // What looked like a joined serial was this number's year.
     if (mentions.at(-1)?.start === start) mentions.pop();
     if (start < (mentions.at(-1)?.end ?? 0)) continue;
-    const prefix = year.replace(/^19(?=\d\d)/, '') + mark;
+    const prefix = year.replace(/^19(?=\d\d)/, '') + (mark ?? spelling);
     mentions.push(
       { caseNumber: prefix + serial, start, end, joined: false },
       ...joinedTo(folded, prefix, serial, end)
