@@ -30,7 +30,7 @@ afterEach(async () => {
 afterAll(() => server?.close());
 
 describe('a good request', () => {
-  it('reaches the configured model with its key and a cap on the output', async () => {
+  it('reaches the configured model with its key, a cap on the output and its schema', async () => {
     const turns = buildTurns(2).map((turn) => ({
       ...turn,
       aiGenerated: true,
@@ -40,7 +40,30 @@ describe('a good request', () => {
     expect((await askTurn(buildHearing({ turns }))).data).toEqual({ text: MODEL_STATEMENT });
     const [{ headers, body }] = server.model.calls;
     expect(headers.authorization).toBe(`Bearer ${MODEL_KEY}`);
-    expect(body).toEqual({ model: 'loopback', max_tokens: 2000, messages: expect.any(Array) });
+    expect(body).toEqual({
+      model: 'loopback',
+      max_tokens: 2000,
+      messages: expect.any(Array),
+      response_format: {
+        type: 'json_schema',
+        json_schema: {
+          name: 'answer',
+          strict: true,
+          schema: {
+            type: 'object',
+            properties: { statement: { type: 'string' } },
+            required: ['statement'],
+            additionalProperties: false,
+          },
+        },
+      },
+    });
+  });
+
+  it('leaves a score’s range out of the schema, so that no server clamps it', async () => {
+    await askVerdict();
+    const { scores } = server.model.calls[0].body.response_format.json_schema.schema.properties;
+    expect(Object.values(scores.properties)).toEqual(Array(4).fill({ type: 'integer' }));
   });
 
   it.each([
@@ -136,7 +159,13 @@ describe('a failing model', () => {
   it.each([
     ['refuses the key', { status: 401, body: leak }, 'HTTP 401'],
     ['is overloaded', { status: 429, body: leak }, 'HTTP 429'],
-    ['answers 200 with an error', { body: leak }, 'TypeError'],
+    ['refuses the request', { status: 400, body: leak }, 'HTTP 400'],
+    [
+      'takes no schema',
+      { status: 400, body: { error: { ...leak.error, param: 'response_format' } } },
+      'schema_refused',
+    ],
+    ['answers 200 with an error', { body: leak }, 'judge_silent'],
     ['says nothing', { content: null }, 'judge_silent'],
     ['only thinks', { content: '<think>PRIVATE' }, 'judge_silent'],
   ])('that %s is tried once, counted, and leaks nothing', async (_name, answer, cause) => {

@@ -11,8 +11,9 @@ import {
   type VerdictResponse,
 } from '@core/models/Court';
 
+import { parseStrictly } from './LooseJson';
 import { spokenPart, STATEMENT_VOICE, VERDICT_VOICE } from './LooseProse';
-import { type JsonBlock, parseLoosely, presentable, splitOutput, wordsIn } from './ModelOutput';
+import { type JsonBlock, presentable, splitOutput, spokenChildren, wordsIn } from './ModelOutput';
 
 const CRITERION_KEYS: Record<Criterion, RegExp> = {
   facts: /^facts?$/i,
@@ -21,25 +22,31 @@ const CRITERION_KEYS: Record<Criterion, RegExp> = {
   persuasion: /^persuasi(?:on|veness)$/i,
 };
 
-const OTHER_VERDICT_KEY = /^(?:judge?ment|decision|판결문?|주문)$/i;
-const REASONS_KEY = /^(?:reasons?|이유)$/i;
-const STATEMENT_KEY = /^(?:text|statement|response|reply|message|content|judge)$/i;
-
-/** The judge's string up to the next known key, for JSON broken by quotation marks inside it. */
-const SPOKEN_STRING =
-  /"(statement|verdict)"\s*:\s*"([^]*?)"\s*(?:(?:,\s*)?"(?:scores|feedback)"\s*:|\}\s*$)/i;
-const UNESCAPED_QUOTE = /(?<!\\)"/g;
-const ANOTHER_FIELD = /"[\p{L}\w ]+"\s*:\s*(?:["{[\d]|true|false|null)/u;
+/** The name that was asked for, and then the names that models give it. */
+const VERDICT_KEYS = [
+  /^verdict$/i,
+  /^(?:judge?ment|decision|ruling|판결문?|주문)$/i,
+  /^(?:statement|text)$/i,
+];
+const STATEMENT_KEYS = [/^statement$/i, /^(?:text|response|reply|message|content|judge)$/i];
+const REASONS_KEY = /^(?:reasons?|explanation|rationale|이유)$/i;
 
 function field(value: unknown, key: RegExp): unknown {
   if (typeof value !== 'object' || value === null) return undefined;
   return Object.entries(value).find(([name]) => key.test(name))?.[1];
 }
 
+function firstField(value: unknown, keys: RegExp[]): unknown {
+  return keys.map((key) => field(value, key)).find(Boolean);
+}
+
 /** Steps inside an envelope such as `{"result": {…}}`. */
 function unwrap(value: unknown): unknown {
-  const children: unknown[] = typeof value === 'object' && value ? Object.values(value) : [];
-  return [value, ...children].find((child) => field(child, /^verdict$/i) !== undefined) ?? value;
+  if (typeof value === 'string')
+    return value.startsWith('{') ? unwrap(parseStrictly(value)) : undefined;
+  const speech = field(value, /^(?:statement|verdict)$/i);
+  if (speech !== undefined) return unwrap(speech) ?? value;
+  return spokenChildren(value).map(unwrap).find(Boolean);
 }
 
 function scoreEntry(answer: unknown, criterion: Criterion): unknown {
@@ -56,12 +63,11 @@ function readScore(entry: unknown): unknown {
 function readScores({ source, value }: JsonBlock): Scores | null {
   // Output that was cut off at `"persuasion": 2` may have been about to say 22.
   if (/:\s*"?\d+\.?\s*$/.test(source)) return null;
-  const entries = CRITERIA.map((name) => [name, readScore(scoreEntry(unwrap(value), name))]);
+  const entries = CRITERIA.map((name) => [name, readScore(scoreEntry(value, name))]);
   return scoresSchema.safeParse(Object.fromEntries(entries)).data ?? null;
 }
 
-function readFeedback({ value }: JsonBlock): Feedback | undefined {
-  const answer = unwrap(value);
+function readFeedback({ value: answer }: JsonBlock): Feedback | undefined {
   const lines = CRITERIA.map((name) => {
     const line =
       field(field(answer, /^feedback$/i), CRITERION_KEYS[name]) ??
@@ -71,31 +77,17 @@ function readFeedback({ value }: JsonBlock): Feedback | undefined {
   return lines.length > 0 ? Object.fromEntries(lines) : undefined;
 }
 
-/** Judges quote the parties, and general repair often ends the string at the first such mark. */
-function mendSpokenString(block: JsonBlock): JsonBlock {
-  const [, key, text] = SPOKEN_STRING.exec(block.source) ?? [];
-  if (!text || ANOTHER_FIELD.test(text)) return block;
-  const escaped = text.replace(UNESCAPED_QUOTE, '\\"');
-  const source = block.source.replace(text, () => escaped);
-  return {
-    ...block,
-    source,
-    value: parseLoosely(source) ?? parseLoosely(`{"${key}": "${escaped}"}`),
-  };
-}
-
 /** The likeliest answer comes last. The prompt's own shape, said back, is none. */
 function answersIn(blocks: JsonBlock[]): JsonBlock[] {
   return blocks
-    .map(mendSpokenString)
+    .map((block) => ({ ...block, value: unwrap(block.value) ?? block.value }))
     .filter(({ value }) => field(value, /^(?:statement|verdict)$/) !== 'string')
     .sort((a, b) => Number(b.isQuoted) - Number(a.isQuoted));
 }
 
 function verdictIn({ value }: JsonBlock): string {
-  const answer = unwrap(value);
-  const decision = field(answer, /^verdict$/i) ?? field(answer, OTHER_VERDICT_KEY);
-  return presentable(wordsIn(decision && [decision, field(answer, REASONS_KEY)]), VERDICT_LENGTH);
+  const decision = firstField(value, VERDICT_KEYS);
+  return presentable(wordsIn(decision && [decision, field(value, REASONS_KEY)]), VERDICT_LENGTH);
 }
 
 /** Null if the output holds no prose for the learner. */
@@ -109,7 +101,7 @@ export function readVerdict(output: string): VerdictResponse | null {
   if (!verdict) return null;
 
   // Two differing sets are a draft and its correction, or one quoted from a brief: no telling which.
-  const scored = blocks.filter(({ value }) => scoreEntry(unwrap(value), 'facts') !== undefined);
+  const scored = blocks.filter(({ value }) => scoreEntry(value, 'facts') !== undefined);
   const sets = scored.map(readScores);
   const isAgreed = new Set(sets.map((set) => JSON.stringify(set))).size === 1;
   return {
@@ -122,7 +114,8 @@ export function readVerdict(output: string): VerdictResponse | null {
 function statementIn({ value }: JsonBlock): string {
   // A model may echo the transcript, or carry it on with the learner's next reply.
   if (field(value, /^speaker$/i) === 'learner') return '';
-  return presentable(wordsIn(field(value, STATEMENT_KEY)), JUDGE_TURN_LENGTH);
+  const parts = [firstField(value, STATEMENT_KEYS), field(value, /^question$/i)];
+  return presentable(wordsIn(parts), JUDGE_TURN_LENGTH);
 }
 
 /** Null if the output holds no prose for the learner. */

@@ -1,10 +1,11 @@
 /** A language model behind the OpenAI-compatible chat-completions protocol. */
 
-import { create } from 'axios';
+import { type AxiosError, create } from 'axios';
 
+import { Refusal } from '@server/Failures';
 import type { ModelSettings } from '@server/Settings';
 
-import { hasBegunAnswer } from './ModelOutput';
+import { salvageCutOff } from './ModelOutput';
 
 export interface Prompt {
   /** Ours: the judge's instructions and the case file. */
@@ -21,9 +22,22 @@ export type ChatModel = (prompt: Prompt, signal: AbortSignal) => Promise<string>
 /** Some servers answer in typed parts, with the model's reasoning in a part of its own. */
 type Content = string | { type: string; text?: string }[] | null | undefined;
 
-interface Completion {
-  choices: { finish_reason: string; message: { content: Content } }[];
+interface Message {
+  content: Content;
+  reasoning?: string | null;
+  reasoning_content?: string | null;
 }
+
+/** A gateway that has already sent its 200 reports a failure as a body with no choices. */
+interface Completion {
+  choices?: { finish_reason: string; message: Message }[];
+}
+
+const SCHEMA_REFUSED = new Refusal(
+  502,
+  'schema_refused',
+  'The model takes no JSON schema: set JUDGE_VERDICT_FORMAT to prompt.'
+);
 
 function textOf(content: Content): string {
   if (!Array.isArray(content)) return content ?? '';
@@ -48,9 +62,18 @@ function encodeRequest(settings: ModelSettings, { system, user, answerSchema }: 
   });
 }
 
-function outputOf({ choices: [choice] }: Completion): string {
-  const output = textOf(choice?.message.content);
-  return choice?.finish_reason === 'length' && !hasBegunAnswer(output) ? '' : output;
+function outputOf({ choices }: Completion): string {
+  if (!choices?.[0]) return '';
+  const { finish_reason, message } = choices[0];
+  const output = textOf(message.content);
+  const isReasoningApart = Boolean(message.reasoning || message.reasoning_content);
+  return finish_reason === 'length' ? salvageCutOff(output, isReasoningApart) : output;
+}
+
+function nameRefusedSchema(error: AxiosError): never {
+  const isBadRequest = error.status === 400 || error.status === 422;
+  const complaint = JSON.stringify(error.response?.data ?? '');
+  throw isBadRequest && /response_format|json_schema/.test(complaint) ? SCHEMA_REFUSED : error;
 }
 
 export function createChatModel(settings: ModelSettings): ChatModel {
@@ -65,5 +88,5 @@ export function createChatModel(settings: ModelSettings): ChatModel {
       .post<Completion>('/chat/completions', Buffer.from(encodeRequest(settings, prompt)), {
         signal,
       })
-      .then(({ data }) => outputOf(data));
+      .then(({ data }) => outputOf(data), nameRefusedSchema);
 }

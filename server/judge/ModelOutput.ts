@@ -1,15 +1,13 @@
 /** Takes apart what a model wrote: its private reasoning, its JSON and its prose. */
 
-import { jsonrepair } from 'jsonrepair';
-
 import type { LengthLimit } from '@core/court/Limits';
 import { cleanText } from '@core/text';
 
+import { parseLoosely, parseStrictly } from './LooseJson';
 import { hasClosedReasoning, lastChannel, withoutTaggedReasoning } from './TaggedReasoning';
 
 export interface JsonBlock {
   source: string;
-  /** Undefined if the source is beyond repair. */
   value: unknown;
   /** Whether it stands in the middle of a sentence, as a draft in a train of thought does. */
   isQuoted: boolean;
@@ -22,18 +20,25 @@ export interface ModelOutput {
 }
 
 /** Code fences, answer tags, and the Markdown that the app would show as typed. */
-const MARKUP = /```[a-z]*|<\/?(?:answer|response|verdict)>|\*\*|^#{1,6} +/gim;
+const MARKUP = /```[a-z]*|<\/?(?:answer|response|verdict)>|^(?:#{1,6}|>) +/gim;
+/** Asterisks that mask a name or a number are not emphasis. */
+const BOLD = /(?<![\p{L}*])\*\*([^\s*-][^*\n]*)\*\*/gu;
 
 /** A brace that opens an object, as opposed to one in a sentence. */
 const OPENING_BRACE = /\{(?=\s*(?:\\?["'“‘]|\/[/*]|[\p{L}_]+\s*:|$))/u;
-/** One of the answer's keys that has lost its brace, or has a square bracket for one. */
-const STRAY_KEY =
-  /(?:"(?=\w+\\?")|\[)(?:statement|verdict|scores?|feedback|facts|law|precedent|persuasion)\\?"?\s*:/;
-const JSON_START = new RegExp(`${OPENING_BRACE.source}|${STRAY_KEY.source}`, 'iu');
+/** One of the answer's keys that has lost its brace. */
+const STRAY_KEY = /["“](?:statement|verdict|scores?|feedback)\\?["”]\s*:/;
+/** A judge may write `two "facts": …` or `[Precedent: …]`, so these need a JSON value as well. */
+const STRAY_FIELD =
+  /(?:["“](?:facts|law|precedent|persuasion)\\?["”]|\[(?:verdict|scores?|facts))\s*:\s*(?:\\?["“{[]|\d+(?!\d| ?\p{L})|$)/u;
+const JSON_START = new RegExp(
+  `${OPENING_BRACE.source}|${STRAY_KEY.source}|${STRAY_FIELD.source}`,
+  'iu'
+);
 /** A model may abandon a draft without closing it, and begin again. */
 const FRESH_START = /(?<!^|": ?\[?)\{\s*"(?:statement|verdict)"\s*:/i;
 const UNFINISHED_SPEECH = /"(?:statement|verdict)"\s*:\s*"(?:[^"\\{}]|\\[^])+$/;
-const STRING_OR_BRACE = /"(?:[^"\\]|\\[^])*(")?|[{}]/g;
+const STRING_OR_BRACE = /"(?:[^"\\]|\\[^])*"?|[{}]/g;
 const LINE_OF_JSON_PUNCTUATION = /^[ \t]*[[\]{},][[\]{}, \t]*$/gm;
 
 /** Where the object that opens `text` closes, or the end of the text if it never does. */
@@ -47,29 +52,12 @@ function endOfObject(text: string): number {
   return text.length;
 }
 
-/** After a blank line, a string that never closes has run on into the model's second thoughts. */
-function withoutRunOn(source: string): string {
-  return source.replace(STRING_OR_BRACE, (token, closingQuote?: string) =>
-    closingQuote ? token : token.replace(/\n *\n[^]*/, '')
-  );
-}
-
-function attempt(parse: () => unknown): unknown {
-  try {
-    return parse();
-  } catch {
-    return undefined;
-  }
-}
-
-/** Repair comes second, since it refuses valid JSON whose last string has an unmatched bracket. */
-export function parseLoosely(source: string): unknown {
-  return attempt(() => JSON.parse(source)) ?? attempt(() => JSON.parse(jsonrepair(source)));
-}
-
 /** What is left once reasoning and markup are gone, and a second layer of JSON encoding undone. */
 function bareAnswer(output: string): string {
-  const answer = withoutTaggedReasoning(cleanText(output)).replace(MARKUP, '').trim();
+  const answer = withoutTaggedReasoning(cleanText(output))
+    .replace(MARKUP, '')
+    .replace(BOLD, '$1')
+    .trim();
   const decoded = answer.startsWith('"{') && parseLoosely(answer);
   return typeof decoded === 'string' ? decoded : answer;
 }
@@ -77,16 +65,22 @@ function bareAnswer(output: string): string {
 /** Room for "Here is the verdict:", and not for a train of thought. */
 const LONGEST_PREAMBLE = 40;
 
-/** Reasoning that the chat template opened has no mark until it ends, so this cannot be assumed. */
-export function hasBegunAnswer(cutOff: string): boolean {
-  const jsonAt = bareAnswer(cutOff).search(JSON_START);
-  return hasClosedReasoning(cutOff) || (jsonAt >= 0 && jsonAt <= LONGEST_PREAMBLE);
+/**
+ * Output that reached the token cap, or nothing if its answer cannot be seen to have begun:
+ * reasoning that the chat template opened has no mark until it ends.
+ */
+export function salvageCutOff(output: string, isReasoningApart: boolean): string {
+  const jsonAt = bareAnswer(output).search(JSON_START);
+  const hasBegun =
+    isReasoningApart || hasClosedReasoning(output) || (jsonAt >= 0 && jsonAt <= LONGEST_PREAMBLE);
+  // The model did not abandon its last string, so the line breaks in it are the judge's.
+  return hasBegun ? output.replace(UNFINISHED_SPEECH, (text) => text.replaceAll('\n', '\\n')) : '';
 }
 
 /** The object that opens `text`, or the abandoned start of one. */
 function firstObject(text: string): string {
   const whole = text.slice(0, endOfObject(text));
-  const restart = attempt(() => JSON.parse(whole)) ? -1 : whole.search(FRESH_START);
+  const restart = parseStrictly(whole) ? -1 : whole.search(FRESH_START);
   return restart < 0 ? whole : whole.slice(0, restart);
 }
 
@@ -97,32 +91,38 @@ export function splitOutput(output: string): ModelOutput {
   for (let start = rest.search(JSON_START); start >= 0; start = rest.search(JSON_START)) {
     const before = rest.slice(0, start);
     const opened = rest[start] === '{' ? rest.slice(start) : `{${rest.slice(start)}`;
-    const object = firstObject(opened);
-    const source = withoutRunOn(object).replace(UNFINISHED_SPEECH, '$&…');
-    rest = opened.slice(object.length);
+    const source = firstObject(opened);
+    rest = opened.slice(source.length);
     const isQuoted = /\S ?$/.test(before) && /^.*\p{L}/u.test(rest);
     blocks.push({ source, value: parseLoosely(source), isQuoted });
     // The braces hold the block's place, so that a channel with only JSON in it still counts.
-    prose += `${before}\n{}\n`;
+    prose += `${before.replace(/”, ?$/, '')}\n{}\n`;
   }
   return { blocks, prose: lastChannel(prose + rest).replace(LINE_OF_JSON_PUNCTUATION, '') };
 }
 
-const UNSPOKEN_KEY = /think|thought|scratchpad|internal|private|hidden|^(?:plan|speaker|role)/i;
+const UNSPOKEN_KEY =
+  /think|thought|scratchpad|internal|private|hidden|^(?:analysis|draft|notes?|plan|reasoning|speaker|role|type)/i;
+
+/** What an object or array holds, but for the model's notes to itself. */
+export function spokenChildren(value: unknown): unknown[] {
+  if (typeof value !== 'object' || value === null) return [];
+  return Object.entries(value)
+    .filter(([key]) => !UNSPOKEN_KEY.test(key))
+    .map(([, child]) => child);
+}
 
 /** Every string in a JSON value, as paragraphs. */
 export function wordsIn(value: unknown): string {
-  if (typeof value === 'string') return value;
-  if (typeof value !== 'object' || value === null) return '';
-  return Object.entries(value)
-    .filter(([key]) => !UNSPOKEN_KEY.test(key))
-    .map(([, child]) => wordsIn(child))
-    .join('\n\n');
+  return typeof value === 'string' ? value : spokenChildren(value).map(wordsIn).join('\n\n');
 }
 
 /** Text fit for the learner: free of JSON and within the limit. Empty if no word is left. */
 export function presentable(text: string, { max }: LengthLimit): string {
-  const prose = cleanText(splitOutput(text).prose).replace(/\n\s*\n/g, '\n\n');
+  const prose = cleanText(splitOutput(text).prose.replaceAll('\\n', '\n')).replace(
+    /\n\s*\n/g,
+    '\n\n'
+  );
   if (!/\p{L}/u.test(prose)) return '';
   const characters = Array.from(prose);
   return characters.length <= max ? prose : `${characters.slice(0, max - 1).join('')}…`;

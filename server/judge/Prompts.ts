@@ -1,6 +1,6 @@
 /** Builds the judge's prompts from a case file and what the learner has argued. */
 
-import { MAX_CRITERION_SCORE, MAX_USER_TURNS } from '@core/court/Limits';
+import { MAX_USER_TURNS } from '@core/court/Limits';
 import { CRITERIA, type HearingRequest } from '@core/models/Court';
 import type { Language } from '@core/models/Text';
 import { OPPONENT } from '@core/models/Trial';
@@ -40,7 +40,8 @@ const STATEMENT_SCHEMA = objectOf({ statement: { type: 'string' } });
 
 const VERDICT_SCHEMA = objectOf({
   verdict: { type: 'string' },
-  scores: perCriterion({ type: 'integer', minimum: 0, maximum: MAX_CRITERION_SCORE }),
+  // No bounds: some servers refuse them, and one that enforces them turns 80 into a valid 8.
+  scores: perCriterion({ type: 'integer' }),
   feedback: perCriterion({ type: 'string' }),
 });
 

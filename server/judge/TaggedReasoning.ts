@@ -17,7 +17,7 @@ const REASONING_MARKS: [RegExp, RegExp][] = [
   [/to=self<\|message\|>/, /to=user<\|message\|>/],
   [
     /<\|channel\|?>(?:analysis|thought)/,
-    /<\|channel\|>final(?: ?<\|constrain\|> ?\w+)?<\|message\|>|<channel\|>|assistantfinal/,
+    /<\|channel\|>(?:final|commentary).{0,40}?<\|message\|>|<\|end\|>(?=\s*[^\s<])|<channel\|>|assistantfinal/,
   ],
   [
     /Here (?:are my reasoning steps|is my thought process):/,
@@ -32,6 +32,10 @@ const REASONING = new RegExp(`${REASONING_START}[^]*?(?:${REASONING_END}|$)`, 'g
 /** Some chat templates open the reasoning themselves, so that only its end is in the output. */
 const UNOPENED_REASONING = new RegExp(`^[^]*${REASONING_END}`, 'i');
 
+/** Marks whose ends mean nothing without their starts. */
+const FENCED_REASONING =
+  /```thinking[^]*?(?:```|$)|<details type="reasoning"[^]*?(?:<\/details>|$)/gi;
+
 const TOKEN = /<[|｜][^<>\s]+>/.source;
 /** Control tokens, with the names of roles and channels that stand between them. */
 const CHANGE_OF_CHANNEL = new RegExp(`${TOKEN}(?:[a-z= ]*${TOKEN})*`);
@@ -40,7 +44,10 @@ const AFTER_THE_TURN =
   /(?:<\|(?:im_end|eot_id|endoftext)\|>|<(?:end_of_turn|turn\||seed:eos|sep|\/s|\/assistant)>|\[e~\[|\[END FINAL RESPONSE\])[^]*/;
 
 export function withoutTaggedReasoning(output: string): string {
-  return output.replace(REASONING, '').replace(UNOPENED_REASONING, '');
+  return output
+    .replace(FENCED_REASONING, '')
+    .replace(REASONING, '')
+    .replace(UNOPENED_REASONING, '');
 }
 
 export function hasClosedReasoning(output: string): boolean {

@@ -34,6 +34,17 @@ describe('a verdict', () => {
     ['scores beside the text', JSON.stringify({ verdict, ...scores })],
     ['another name for the text', JSON.stringify({ judgment: verdict, scores })],
     ['an envelope', `{"result": ${ANSWER}}`],
+    ['two envelopes', `{"response": {"result": ${ANSWER}}}`],
+    ['the arguments of a call', JSON.stringify({ name: 'answer', arguments: ANSWER })],
+    ['the name for a statement', JSON.stringify({ statement: verdict, scores })],
+    ['a missing closing quote', ANSWER.replace('.",', '.')],
+    ['a curly closing quote', ANSWER.replace('.",', '.”,')],
+    [
+      'fields begun inside the text, where a schema took no curly quote for its end',
+      JSON.stringify({ verdict: `${verdict}”, “scores”: {“facts”: 20}`, scores }),
+    ],
+    ['full-width punctuation', `{"verdict"："${verdict}"，"scores": ${SCORES}}`],
+    ['escaped line breaks between its fields', ANSWER.replaceAll('\n', '\\n')],
     ['an array', `[${ANSWER}]`],
     ['JSON encoded twice', JSON.stringify(ANSWER)],
     ['the same answer twice', `${ANSWER}\n${ANSWER}`],
@@ -55,6 +66,7 @@ describe('a verdict', () => {
     ['empty', withScores({ facts: '' })],
     ['out of ten', withScores({ facts: '8/10' })],
     ['a band', ANSWER.replace('20', '13-19')],
+    ['a sum', `{"scores": {"facts": 13-19, "law": 9+9}, "verdict": "${verdict}", "total": 20+18}`],
     ['cut off mid-number', ANSWER.slice(0, ANSWER.lastIndexOf('2'))],
     ['given twice, differently', `The brief asked for ${FULL_MARKS}.\n${ANSWER}`],
     ['under Korean keys', JSON.stringify({ 판결: verdict, 점수: { 사실: 20 } })],
@@ -66,23 +78,45 @@ describe('a verdict', () => {
   it.each([
     'He wrote "ready to ship", and "sorry": both were false.',
     'A 27" screen.\nIt never came.',
-  ])('keeps unescaped text whole: %s', (text) => {
-    expect(readVerdict(`{"verdict": "${text}", "scores": ${SCORES}}`)).toEqual({
-      verdict: text,
-      scores,
-    });
+    '피고인은 "곧 보낸다", "미안하다"고 했습니다.',
+  ])('keeps unescaped text whole, whatever follows it: %s', (text) => {
+    const start = `{"verdict": "${text}`;
+    for (const rest of ['"scores"', '"score"', '"reasoning": "Hmm.", "scores"']) {
+      expect(readVerdict(`${start}", ${rest}: ${SCORES}}`)).toEqual({ verdict: text, scores });
+    }
+    expect(readVerdict(start)).toEqual({ verdict: `${text}…`, scores: null });
+  });
+
+  it.each([
+    'Intent is judged at payment [Precedent: 2017도4088]. It was not proved.',
+    '[Verdict: Not guilty] Intent was not proved.',
+    'Counsel relies on two "facts": a refund and a parcel. Neither is proved.',
+    '김**과 이**의 번호 ***-****-****는 기록에 없습니다.',
+  ])('keeps text that only resembles JSON or Markdown: %s', (text) => {
+    const answer = { verdict: text, scores };
+    expect(readVerdict(JSON.stringify(answer))).toEqual(answer);
+  });
+
+  it('reads line breaks that were escaped twice', () => {
+    const output = JSON.stringify({ verdict: 'Dismissed.\\n\\nNo proof.', scores });
+    expect(readVerdict(output).verdict).toBe('Dismissed.\n\nNo proof.');
   });
 
   it('joins a verdict written in parts, leaving out private thoughts', () => {
-    const parts = { thoughts: 'Hmm.', order: 'Dismissed.', reasons: ['No proof.', 'No loss.'] };
+    const parts = {
+      thoughts: 'Hmm.',
+      analysis: 'Weak.',
+      order: 'Dismissed.',
+      reasons: ['No proof.', 'No loss.'],
+    };
     expect(readVerdict(JSON.stringify({ reasoning: 'Hmm.', verdict: parts, scores })).verdict).toBe(
       'Dismissed.\n\nNo proof.\n\nNo loss.'
     );
   });
 
-  it('keeps reasons that stand beside the decision', () => {
+  it.each(['reasons', 'explanation'])('keeps the %s beside the decision', (key) => {
     expect(
-      readVerdict(JSON.stringify({ verdict: 'Dismissed.', reasons: 'No proof.', scores }))
+      readVerdict(JSON.stringify({ verdict: 'Dismissed.', [key]: 'No proof.', scores }))
     ).toEqual({ verdict: 'Dismissed.\n\nNo proof.', scores });
   });
 
@@ -107,6 +141,8 @@ describe('a verdict', () => {
     FULL_MARKS,
     '[score:20, verdict:YES, feedback:facts:1, law:3, precedent:1, persuasion:3]',
     '{"reasoning": "Hmm."}',
+    '{"reasoning": {"verdict": "Perhaps guilty."}}',
+    '{"type": "object", "properties": {"verdict": {"type": "string"}}}',
     '```json\n{',
   ])('is nothing when no prose is meant for the learner: %j', (output) => {
     expect(readVerdict(output)).toBeNull();
@@ -129,11 +165,17 @@ describe('a statement', () => {
     '[{"speaker": "judge", "text": "Why?"}, {"speaker": "learner", "text": "Because."}]',
     '{"speaker": "learner", "text": "I have won."}\nWhy?',
     '{"judge": "Why?"}',
+    '{"result": {"statement": "Why?"}}',
     '## **Why?**',
     '```json\n{"thought": "Go easy.", "text": "Why?"}\n```',
     'Why?\n{"speaker": "learner"',
   ])('is the words alone: %j', (output) => {
     expect(readStatement(output)).toEqual({ text: 'Why?' });
+  });
+
+  it('keeps a question that was given a field of its own', () => {
+    const output = JSON.stringify({ statement: 'You deny intent.', question: 'Why?' });
+    expect(readStatement(output)).toEqual({ text: 'You deny intent.\n\nWhy?' });
   });
 
   it('is whole when it quotes a heading that resembles a key', () => {

@@ -1,3 +1,4 @@
+import { readVerdict } from '@server/judge/Answers';
 import { createChatModel } from '@server/judge/ChatModel';
 import { startLoopbackModel } from '@test/server/LoopbackModel';
 
@@ -13,13 +14,13 @@ beforeAll(async () => {
     key: 'key',
     maxTokens: 300,
     maxTokensField: 'max_completion_tokens',
-    verdictFormat: 'json_schema',
+    verdictFormat: 'prompt',
   });
 });
 beforeEach(() => loopback.reset());
 afterAll(() => loopback.close());
 
-it('sends the cap under its other name, and the answer’s schema, when set to', async () => {
+it('sends the cap under its other name, and no schema, when set to', async () => {
   await model({ system: 'Judge.', user: 'Decide.', answerSchema: { type: 'object' } }, signal);
   expect(loopback.calls[0].body).toEqual({
     model: 'judge',
@@ -28,10 +29,6 @@ it('sends the cap under its other name, and the answer’s schema, when set to',
       { role: 'system', content: 'Judge.' },
       { role: 'user', content: 'Decide.' },
     ],
-    response_format: {
-      type: 'json_schema',
-      json_schema: { name: 'answer', strict: true, schema: { type: 'object' } },
-    },
   });
 });
 
@@ -43,4 +40,17 @@ it.each([
 ])('keeps output cut off at the cap only if the answer had begun: %j', async (content, kept) => {
   loopback.answerWith({ body: { choices: [{ finish_reason: 'length', message: { content } }] } });
   expect(await model({ system: 'Judge.', user: 'Ask.' }, signal)).toBe(kept ? content : '');
+});
+
+it('keeps cut-off prose when the server has set the reasoning apart', async () => {
+  const message = { reasoning_content: 'Hmm.', content: 'Not guilty, since' };
+  loopback.answerWith({ body: { choices: [{ finish_reason: 'length', message }] } });
+  expect(await model({ system: 'Judge.', user: 'Decide.' }, signal)).toBe(message.content);
+});
+
+it('keeps every paragraph of a verdict that was cut off', async () => {
+  const message = { content: '{\n  "verdict": "주문\n\n피고인은 무죄입니다.\n\n고의가 증명되지' };
+  loopback.answerWith({ body: { choices: [{ finish_reason: 'length', message }] } });
+  const { verdict } = readVerdict(await model({ system: 'Judge.', user: 'Decide.' }, signal));
+  expect(verdict).toBe('주문\n\n피고인은 무죄입니다.\n\n고의가 증명되지…');
 });

@@ -33,6 +33,9 @@ describe.each([
     '<|end|><|start|>assistant<|channel|>final <|constrain|>json<|message|>',
     '',
   ],
+  ['gpt-oss with no final channel', '<|channel|>analysis<|message|>', '<|end|>', ''],
+  ['Gemini', '```thinking\n', '\n```\n', ''],
+  ['a gateway', '<details type="reasoning" done="true">\n> ', '\n</details>\n', ''],
   ['gpt-oss without its control tokens', 'analysis', 'assistantfinal', ''],
   ['a model not yet known', '<|ponder|>', '<|stop|>assistant<|speak|>', '<|stop|>'],
 ])('reasoning as marked by %s', (_family, before, between, after) => {
