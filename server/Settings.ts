@@ -44,7 +44,11 @@ const httpUrl = z
 const origin = httpUrl.pipe(z.string().transform((url) => new URL(url).origin));
 const proxy = z.union([
   z.string().ip(),
-  z.string().cidr(),
+  // Fastify refuses /0, under which any caller could name its own address.
+  z
+    .string()
+    .cidr()
+    .refine((range) => !range.endsWith('/0')),
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
 ]);
 
@@ -62,7 +66,7 @@ const serverVariables = databaseVariables.extend({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787).describe('a port number'),
   WEB_ORIGINS: listOf(origin).describe('a list of origins, as in https://casefork.example'),
-  TRUSTED_PROXIES: listOf(proxy).describe('a list of IP addresses or CIDR ranges'),
+  TRUSTED_PROXIES: listOf(proxy).describe('a list of IP addresses or CIDR ranges, none of them /0'),
   JUDGE_DAILY_BUDGET: count.default(3000),
   JUDGE_CALLS_PER_HOUR: count.default(900),
   REPORTS_PER_HOUR: count.default(300),

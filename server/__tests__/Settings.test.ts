@@ -37,6 +37,10 @@ it.each([
   );
 });
 
+it.each(['0.0.0.0/0', '::/0', 'loopback, 10.0.0.0/0'])('does not trust everyone: %s', (list) => {
+  expect(() => read({ TRUSTED_PROXIES: list })).toThrow(/^TRUSTED_PROXIES is not valid: .+\/0.*$/);
+});
+
 it('takes values as they are pasted', () => {
   expect(
     read({
