@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import axios from 'axios';
 import { Client } from 'pg';
 
@@ -81,6 +85,45 @@ describe('with a server running', () => {
     expect(await program.finished).toMatchObject({ exitCode: 0, stderr: '' });
   });
 
+  describe.each(['SIGINT', 'SIGTERM'] as const)('on %s during a hearing', (signal) => {
+    let program;
+
+    async function interruptHearing(delayMs) {
+      server.model.answerWith({ delayMs });
+      program = startProgram(
+        'server/main.ts',
+        serverEnvironment(server.databaseUrl, server.model.url)
+      );
+      const url = await program.address();
+      const hearing = { ...buildHearing(), setupId: 'stalking' };
+      const answer = post(`${url}/hearing/turn`, hearing).catch((error) => error);
+      await eventually(() => expect(server.model.calls).toHaveLength(1));
+      program.process.kill(signal);
+      await eventually(() => expect(health(url)).rejects.toThrow());
+      return { answer };
+    }
+
+    afterEach(() => {
+      program.process.kill('SIGKILL');
+      server.model.reset();
+    });
+
+    it('finishes it though npm passes the same signal on', async () => {
+      const { answer } = await interruptHearing(1500);
+      program.process.kill(signal);
+      expect((await answer).status).toBe(200);
+      expect((await program.finished).exitCode).toBe(0);
+    });
+
+    it('ends at once when told a second time', async () => {
+      const { answer } = await interruptHearing(6000);
+      await sleep(1500);
+      program.process.kill(signal);
+      expect((await program.finished).exitCode).toBe(1);
+      expect((await answer).code).toBe('ECONNRESET');
+    });
+  });
+
   it.each([
     ['JUDGE_MODEL_KEY', () => ''],
     ['DATABASE_URL', () => server.databaseUrl.replace('casefork_test', 'casefork_absent')],
@@ -99,6 +142,34 @@ it('finishes a hearing that is under way before it closes', async () => {
   const answer = post(`${server.url}/hearing/turn`, buildHearing());
   await eventually(() => expect(server.model.calls).toHaveLength(1));
   await server.close();
+  expect((await answer).data).toEqual({ text: MODEL_STATEMENT });
+});
+
+it.each([
+  ['has sent nothing', '', undefined],
+  ['stopped within its headers', 'POST /reports HTTP/1.1\r\n', undefined],
+  [
+    'stopped within its body',
+    'POST /reports HTTP/1.1\r\nHost: a\r\nContent-Type: application/json\r\nContent-Length: 9\r\n\r\n{',
+    1500,
+  ],
+])('finishes a hearing and closes though a connection %s', async (_, sent, judgeDeadlineMs) => {
+  const server = await startTestServer({ casesFolder: FIXTURE_CASES, judgeDeadlineMs });
+  const socket = connect(server.port, '127.0.0.1');
+  await once(socket, 'connect');
+  socket.write(sent);
+  server.model.answerWith({ delayMs: 500 });
+  const answer = post(`${server.url}/hearing/turn`, buildHearing());
+  await eventually(() => expect(server.model.calls).toHaveLength(1));
+
+  const closed = jest.fn();
+  const closing = server.close().then(closed);
+  try {
+    await eventually(() => expect(closed).toHaveBeenCalled());
+  } finally {
+    socket.destroy();
+    await closing;
+  }
   expect((await answer).data).toEqual({ text: MODEL_STATEMENT });
 });
 

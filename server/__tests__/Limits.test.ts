@@ -79,6 +79,42 @@ describe('the rate for an address', () => {
     expect(await turnStatus(server, '192.0.2.2')).toBe(200);
     expect(await turnStatus(server, '192.0.2.3, 192.0.2.1')).toBe(429);
   });
+
+  it('takes no account of a forwarded port, and counts an IPv6 /64 as one caller', async () => {
+    const server = await start({ JUDGE_CALLS_PER_HOUR: '1', TRUSTED_PROXIES: 'loopback' });
+    for (const [caller, status] of [
+      ['192.0.2.1:5001', 200],
+      ['192.0.2.1:5002', 429],
+      ['192.0.2.1', 429],
+      ['[::ffff:192.0.2.1]:5003', 429],
+      ['192.0.2.1:5004, 127.0.0.1:6001', 429],
+      ['192.0.2.2:5001, 127.0.0.1:6001', 200],
+      ['[2001:db8::1]:5001', 200],
+      ['[2001:db8::2]:5002', 429],
+      ['[2001:db8::3]', 429],
+      ['2001:db8::4', 429],
+      ['[2001:db8:0:1::1]:5001', 200],
+    ]) {
+      expect([caller, await turnStatus(server, caller)]).toEqual([caller, status]);
+    }
+  });
+
+  it('lets the web app read when to come back', async () => {
+    const Origin = 'https://a.example';
+    const server = await start({ JUDGE_CALLS_PER_HOUR: '1', WEB_ORIGINS: Origin });
+    await turnStatus(server);
+    const refused = await post(`${server.url}/hearing/turn`, buildHearing(), {
+      headers: { Origin },
+    });
+    expect(refused.status).toBe(429);
+    expect(refused.headers['access-control-expose-headers']).toBe('Retry-After');
+  });
+});
+
+it('refuses a path that cannot be decoded like any other unknown one', async () => {
+  const { url } = await start({});
+  const { status, data } = await post(`${url}/%zz`, {});
+  expect([status, data]).toEqual([404, { error: 'not_found', message: 'There is no such route.' }]);
 });
 
 it('lets in only the configured web origins, to errors as well', async () => {

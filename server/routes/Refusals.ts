@@ -1,12 +1,14 @@
 /** Checks bodies against the contract, and answers every failure in our own words. */
 
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { WireSchema } from '@api/contract';
 import { failureKind, invalidField, Refusal } from '@server/Failures';
 
 /** The longest valid hearing fits even if its every character is sent as two `\u` escapes. */
 export const BODY_LIMIT_BYTES = 300_000;
+
+const NOT_FOUND = new Refusal(404, 'not_found', 'There is no such route.');
 
 function check(schema: WireSchema<unknown>, body: unknown): { value?: unknown; error?: Refusal } {
   const { data, error } = schema.safeParse(body);
@@ -17,6 +19,7 @@ function check(schema: WireSchema<unknown>, body: unknown): { value?: unknown; e
 
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
+  if (error.code === 'FST_ERR_BAD_URL') return NOT_FOUND;
   switch (error.statusCode) {
     case 400:
       return invalidField('body', 'Must be valid JSON');
@@ -29,6 +32,19 @@ function toRefusal(error: FastifyError): Refusal {
   }
 }
 
+/** Also Fastify's `frameworkErrors`, for what fails before a route has been looked up. */
+export function refuse(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply
+): FastifyReply {
+  const { status, code, message, field } = toRefusal(error);
+  if (status >= 500) {
+    request.log.error({ route: request.routeOptions.url, cause: failureKind(error) }, code);
+  }
+  return reply.status(status).send({ error: code, message, field });
+}
+
 export function handleRefusals(app: FastifyInstance): void {
   app.setValidatorCompiler<WireSchema<unknown>>(
     ({ schema }) =>
@@ -36,13 +52,7 @@ export function handleRefusals(app: FastifyInstance): void {
         check(schema, body)
   );
   app.setNotFoundHandler(() => {
-    throw new Refusal(404, 'not_found', 'There is no such route.');
+    throw NOT_FOUND;
   });
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { status, code, message, field } = toRefusal(error);
-    if (status >= 500) {
-      request.log.error({ route: request.routeOptions.url, cause: failureKind(error) }, code);
-    }
-    return reply.status(status).send({ error: code, message, field });
-  });
+  app.setErrorHandler(refuse);
 }
