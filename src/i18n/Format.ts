@@ -27,3 +27,8 @@ export function formatDate(
   dateFormats.set(key, format);
   return format.format(new Date(`${date}T00:00:00Z`));
 }
+
+/** The hour and minute on the device's own clock. */
+export function formatTime(moment: Date, language: Language): string {
+  return moment.toLocaleTimeString(DATE_LOCALES[language], { hour: 'numeric', minute: '2-digit' });
+}

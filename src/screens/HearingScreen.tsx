@@ -15,7 +15,7 @@ import { useDraftInput, type WriteDraft } from '@components/court/useDraftInput'
 import { canRest, isOver, maskIdentifiers, repliesLeft, takesReplies } from '@core/court';
 import { MAX_USER_TURNS } from '@core/court/Limits';
 import type { Story } from '@core/models/Case';
-import type { TrialSession, Turn } from '@core/models/Court';
+import type { Recess, TrialSession, Turn } from '@core/models/Court';
 import { useWords } from '@i18n/useWords';
 import { colors } from '@styles/theme';
 
@@ -25,6 +25,8 @@ export interface HearingScreenProps {
   /** The session's turns, less an answer that is waiting behind an ad. */
   turns: readonly Turn[];
   standstill: StandstillKind | null;
+  /** The limit that the last call ran into. */
+  recess: Recess | undefined;
   blocked: Blocked;
   consent: Consent;
   desk: ReportDesk;
@@ -44,6 +46,7 @@ export function HearingScreen({
   session,
   turns,
   standstill,
+  recess,
   blocked,
   consent,
   desk,
@@ -142,6 +145,7 @@ export function HearingScreen({
               <Standstill
                 kind={standstill}
                 session={session}
+                recess={recess}
                 retryDisabled={standstill !== 'failed' && blocked !== null}
                 onRetry={standstill === 'failed' ? onStartOver : () => gate.pass([], onRetry)}
               />

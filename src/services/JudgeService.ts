@@ -3,9 +3,20 @@
 import type {
   HearingRequest,
   JudgeCallOptions,
+  Recess,
   TurnResponse,
   VerdictResponse,
 } from '@core/models/Court';
+
+/** What a call rejects with when trying again is of no use until a limit lifts. */
+export class RecessError extends Error {
+  readonly recess: Recess;
+
+  constructor(recess: Recess) {
+    super(recess.reason);
+    this.recess = recess;
+  }
+}
 
 /** Each call is one attempt, and rejects on an error or after `JUDGE_TIMEOUT_MS`. */
 export interface JudgeService {

@@ -20,10 +20,10 @@ const { store, ready, update } = createCollection<AdState>({
 
 const pacing = (): AdState => store.getState().records.pacing ?? NO_ADS_YET;
 
-async function show(slot: AdSlot | undefined, after?: Promise<unknown>): Promise<boolean> {
+async function show(slot: AdSlot | undefined, save: () => Promise<unknown>): Promise<boolean> {
   if (!slot || !useConnection.getState().online || useAdActive.getState()) return false;
   useAdActive.setState(true);
-  await after;
+  await save();
   const shown = (await slot.show().catch(() => 'skipped')) === 'shown';
   if (shown) void update('pacing', (ads = NO_ADS_YET) => stampShown(ads, new Date()));
   useAdActive.setState(false);
@@ -37,14 +37,18 @@ export async function viewEnding(
 ): Promise<void> {
   const due = isEndingAdDue(pacing(), new Date());
   const counted = update('pacing', (ads = NO_ADS_YET) => countEndingView(ads));
-  if (due) await show(slot, Promise.all([endingSaved, counted]));
+  if (due) await show(slot, () => Promise.all([endingSaved, counted]));
 }
 
-/** Call while an AI request is pending. Resolves to whether an ad was shown, once it has closed. */
+/**
+ * Call while an AI request is pending. An ad that is due waits for `beforeShowing`. Resolves to
+ * whether it was shown, once it has closed.
+ */
 export async function offerWaitAd(
   slot: AdSlot | undefined,
-  shownInThisHearing: boolean
+  shownInThisHearing: boolean,
+  beforeShowing: () => Promise<unknown>
 ): Promise<boolean> {
   await ready;
-  return isWaitAdDue(pacing(), new Date(), shownInThisHearing) && show(slot);
+  return isWaitAdDue(pacing(), new Date(), shownInThisHearing) && show(slot, beforeShowing);
 }

@@ -71,6 +71,35 @@ test('offline, Submit is disabled with a banner', async ({ app, context }) => {
   await expect(app.id('judge-turn')).toBeVisible();
 });
 
+for (const [dialog, briefTitle, preferences] of [
+  ['consent', BRIEF.briefTitle, {}],
+  ['screening', 'Call 010-1234-5678', { aiConsent: true }],
+] as const) {
+  for (const [session, button, field] of [
+    [drafted({ briefTitle }), 'submit-brief', 'brief-title'],
+    [inHearing(0, { replyDraft: briefTitle }), 'send', 'reply'],
+  ] as const) {
+    test(`going offline behind the ${dialog} dialog stops ${button} and loses nothing`, async ({
+      app,
+      context,
+    }) => {
+      const calls = await holdCalls(app);
+      await openSession(app, session, { ...REAL_CLIENT, preferences });
+      await app.id(button).click();
+      await context.setOffline(true);
+      await expect(app.id('court-blocked')).toBeVisible();
+      await app.id(`${dialog}-yes`).click();
+      await expect(app.id(dialog)).toHaveCount(0);
+      expect(await app.stored('hearings/one')).toEqual(session);
+      await expect(app.id(field)).toHaveValue(briefTitle);
+
+      await context.setOffline(false);
+      await expect(app.id(button)).toBeEnabled();
+      expect(calls.bodies()).toEqual([]);
+    });
+  }
+}
+
 test('nothing is sent before consent, or after it has been withdrawn', async ({ app }) => {
   const calls = await holdCalls(app);
   await openSession(app, drafted(), { ...REAL_CLIENT, preferences: {} });
@@ -112,6 +141,27 @@ test('an answer is saved and waits behind the ad, and a hearing has one ad at mo
   await reply(app, 'Ten minutes on.');
   await expect(app.id('judge-turn')).toHaveCount(2);
   await expect(app.id('ad')).toHaveCount(0);
+});
+
+test('closing the app during an ad brings no second one in that hearing', async ({ app, page }) => {
+  await openSession(app, drafted(), { controls: { ad: 'shown' } });
+  await app.id('submit-brief').click();
+  await expect(app.id('ad')).toBeVisible();
+  await expect.poll(async () => (await app.stored('hearings/one')).turns).toHaveLength(1);
+
+  await page.reload();
+  await reply(app, 'Back again.');
+  await expect(app.id('judge-turn')).toHaveCount(2);
+  await expect(app.id('ad')).toHaveCount(0);
+  expect(await app.stored('ads/pacing')).toBeUndefined();
+});
+
+test('a skipped ad is not the hearing’s one, and starts no clock', async ({ app }) => {
+  await openSession(app, drafted(), { controls: { ad: 'skipped' } });
+  await app.id('submit-brief').click();
+  await expect(app.id('judge-turn')).toHaveCount(1);
+  expect((await app.stored('hearings/one')).adShown).toBe(false);
+  expect(await app.stored('ads/pacing')).toBeUndefined();
 });
 
 test('a verdict waits behind its ad, and the next hearing is within the three minutes', async ({

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
 import { createJudgeClient, createReportClient } from '@api/client';
 import {
   buildHearing,
@@ -19,6 +22,15 @@ beforeAll(async () => {
 });
 afterEach(() => server?.model.reset());
 afterAll(() => server?.close());
+
+/** Makes a call to something other than our server, which gives this one answer. */
+async function answeredWith(status, body, call) {
+  const other = createServer((_, response) =>
+    response.writeHead(status, { Connection: 'close' }).end(body)
+  );
+  await once(other.listen(0, '127.0.0.1'), 'listening');
+  return call(`http://127.0.0.1:${Object(other.address()).port}`).finally(() => other.close());
+}
 
 describe('the judge client', () => {
   it('carries a hearing to the model and back, in the learner’s language', async () => {
@@ -56,7 +68,52 @@ describe('the judge client', () => {
   });
 });
 
+describe('a judge who has reached a limit', () => {
+  const ask = (url) => createJudgeClient(url).requestTurn(buildHearing(), { language: 'en' });
+
+  it.each([
+    ['JUDGE_DAILY_BUDGET', { reason: 'budget_spent' }],
+    ['JUDGE_CALLS_PER_HOUR', { reason: 'rate_limited', waitSeconds: expect.closeTo(3600, -2) }],
+  ])('says that it is %s', async (setting, recess) => {
+    const limited = await startTestServer({ casesFolder: FIXTURE_CASES, env: { [setting]: '1' } });
+    try {
+      await ask(limited.url);
+      await expect(ask(limited.url)).rejects.toMatchObject({ recess });
+    } finally {
+      await limited.close();
+    }
+  });
+
+  it('is waited for an hour when the refusal names no time', async () => {
+    await expect(answeredWith(429, '{"error":"rate_limited"}', ask)).rejects.toMatchObject({
+      recess: { waitSeconds: 3600 },
+    });
+  });
+
+  it.each(['{"error":"unavailable"}', '<h1>Down</h1>', 'null'])(
+    'is not read into %s',
+    async (body) => {
+      await expect(answeredWith(503, body, ask)).rejects.toThrow('503');
+    }
+  );
+});
+
 describe('the report client', () => {
+  const send = (url) => createReportClient(url).send(buildReport());
+
+  it.each(['', '\n', '{}', '{"ok":true}'])('takes a 200 with the body %j as sent', async (body) => {
+    await expect(answeredWith(200, body, send)).resolves.toBeUndefined();
+  });
+
+  it.each([
+    [200, '<!doctype html><title>Sign in to Wi-Fi</title>'],
+    [200, 'Sign in to Wi-Fi'],
+    [202, '{}'],
+    [204, ''],
+  ])('rejects a %i with the body %j', async (status, body) => {
+    await expect(answeredWith(status, body, send)).rejects.toThrow();
+  });
+
   it('stores one report, however often a lost acknowledgement makes the app resend it', async () => {
     const report = { ...buildReport(), status: 'queued' };
     const sender = createReportClient(server.url);

@@ -6,11 +6,12 @@ import { StyleSheet } from 'react-native';
 import { AppText, Button, Card, Icon, Row } from '@components/common';
 import { useAlert } from '@components/common/useAlert';
 import { MAX_JUDGE_FAILURES } from '@core/court/Limits';
-import type { TrialSession } from '@core/models/Court';
+import type { Recess, TrialSession } from '@core/models/Court';
 import { useWords } from '@i18n/useWords';
 import { tones } from '@styles/theme';
 
 import { ClerkLine, UnsentBubble, WaitingBubble } from './Bubbles';
+import { recessPhrase } from './Phrases';
 
 /** `interrupted` is a call that is due, when none has been made since the app started. */
 export type StandstillKind = 'waiting' | 'unavailable' | 'interrupted' | 'failed';
@@ -18,6 +19,7 @@ export type StandstillKind = 'waiting' | 'unavailable' | 'interrupted' | 'failed
 export interface StandstillProps {
   kind: StandstillKind;
   session: TrialSession;
+  recess: Recess | undefined;
   retryDisabled: boolean;
   onRetry: () => void;
 }
@@ -25,10 +27,12 @@ export interface StandstillProps {
 export function Standstill({
   kind,
   session,
+  recess,
   retryDisabled,
   onRetry,
 }: StandstillProps): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { status, turns, failures, replyDraft } = session;
   const rested = status === 'awaiting_verdict' || status === 'done';
   const work = turns.length === 0 ? 'reading' : 'thinking';
@@ -38,7 +42,10 @@ export function Standstill({
     interrupted: t('court.hearing.interruptedBody'),
     failed: t('court.hearing.failedBody', { count: failures }),
   };
-  useAlert(kind !== 'waiting' && `${t(`court.hearing.${kind}`)}\n${advice[kind]}`);
+  const why = recess && recessPhrase(words, recess);
+  useAlert(
+    kind !== 'waiting' && [t(`court.hearing.${kind}`), why, advice[kind]].filter(Boolean).join('\n')
+  );
   return (
     <>
       {rested && <ClerkLine text={t('court.hearing.rested')} />}
@@ -53,6 +60,11 @@ export function Standstill({
               {t(`court.hearing.${kind}`)}
             </AppText>
           </Row>
+          {why !== undefined && (
+            <AppText size="small" bold testID="judge-recess">
+              {why}
+            </AppText>
+          )}
           <AppText size="small">{advice[kind]}</AppText>
           <Button
             icon="refresh"

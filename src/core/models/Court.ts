@@ -77,6 +77,10 @@ export interface VerdictResponse {
   feedback?: Feedback;
 }
 
+/** A limit of the server's that a call ran into `at` that moment. It is never stored. */
+export type Recess =
+  { reason: 'rate_limited'; at: Date; waitSeconds: number } | { reason: 'budget_spent'; at: Date };
+
 export const REPORT_REASONS = ['wrong_law', 'offensive', 'nonsense', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 

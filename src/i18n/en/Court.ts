@@ -111,6 +111,9 @@ export const court = {
     unavailable: 'The judge is unavailable',
     tries_one: 'Everything you wrote is saved. You can try {{count}} more time.',
     tries: 'Everything you wrote is saved. You can try {{count}} more times.',
+    rateLimited: 'Too many requests have come from your network. Come back after {{time}}.',
+    budgetSpent:
+      'The mock court has reached its daily limit for all learners. Come back on {{date}}, from 00:00 Korea time.',
     interrupted: 'The judge has not answered yet',
     interruptedBody: 'Everything you wrote is saved. Retry to carry on from here.',
     failed: 'This hearing has failed',

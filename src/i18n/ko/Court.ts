@@ -106,6 +106,10 @@ export const court: Translation<typeof english> = {
     keepArguing: '계속 변론하기',
     unavailable: '판사와 연결할 수 없습니다',
     tries: '쓴 글은 모두 저장되어 있습니다. {{count}}번 더 시도할 수 있습니다.',
+    rateLimited:
+      '지금 쓰는 네트워크에서 요청이 너무 많았습니다. {{time}} 이후에 다시 시도해 주세요.',
+    budgetSpent:
+      '모의법정 전체의 하루 이용 한도에 도달했습니다. 한국 시간 {{date}} 0시 이후에 다시 시도해 주세요.',
     interrupted: '판사의 답을 아직 받지 못했습니다',
     interruptedBody: '쓴 글은 모두 저장되어 있습니다. 다시 시도하면 여기서부터 이어집니다.',
     failed: '재판이 중단되었습니다',

@@ -3,9 +3,10 @@
 import { create } from 'zustand';
 
 import { dueCall, requestOf, settleCall, type JudgeAnswer, type JudgeCall } from '@core/court';
+import type { Recess } from '@core/models/Court';
 import type { Language } from '@core/models/Text';
 import type { AdSlot } from '@services/AdSlot';
-import type { JudgeService } from '@services/JudgeService';
+import { RecessError, type JudgeService } from '@services/JudgeService';
 import { offerWaitAd } from '@state/Ads';
 
 import { attempt } from './Requests';
@@ -19,7 +20,8 @@ export interface Bench {
 
 /** A session's latest call since the app started. It stays `pending` until its ad has closed too. */
 export type CallState =
-  { status: 'pending'; call: JudgeCall; controller: AbortController } | { status: 'settled' };
+  | { status: 'pending'; call: JudgeCall; controller: AbortController }
+  | { status: 'settled'; recess?: Recess };
 
 const useCalls = create<Record<string, CallState | undefined>>(() => ({}));
 
@@ -27,29 +29,38 @@ export function useCall(sessionId: string): CallState | undefined {
   return useCalls((calls) => calls[sessionId]);
 }
 
+/** Resolves to the limit that the call ran into, if any. */
 async function exchange(
   id: string,
   call: JudgeCall,
   bench: Bench,
   signal: AbortSignal
-): Promise<void> {
+): Promise<Recess | undefined> {
   const asked = readSession(id);
   if (!asked || signal.aborted) return;
   const method = call.kind === 'turn' ? 'requestTurn' : 'requestVerdict';
+  let recess: Recess | undefined;
   const answer = await attempt<JudgeAnswer>(() =>
     bench.judge[method](requestOf(asked), { language: bench.language, signal })
-  ).catch(() => null);
+  ).catch((error: unknown) => {
+    if (error instanceof RecessError) recess = error.recess;
+    return null;
+  });
 
   const current = readSession(id);
   if (!current || signal.aborted) return;
   const { session, followUp } = settleCall(current, call, answer, new Date());
   await changeSession(id, () => session);
-  if (followUp) await exchange(id, followUp, bench, signal);
+  return followUp ? exchange(id, followUp, bench, signal) : recess;
 }
 
 async function fillTheWait(id: string, adSlot: AdSlot | undefined): Promise<void> {
-  const shown = await offerWaitAd(adSlot, readSession(id)?.adShown ?? true);
-  if (shown) await changeSession(id, (session) => ({ ...session, adShown: true }));
+  const mark = (adShown: boolean): Promise<boolean> =>
+    changeSession(id, (session) => ({ ...session, adShown }));
+  const hadOne = readSession(id)?.adShown ?? true;
+  // Marked beforehand, since the app may be closed while the ad is up, and unmarked if it is skipped.
+  const shown = await offerWaitAd(adSlot, hadOne, () => mark(true));
+  if (!hadOne && !shown && readSession(id)?.adShown) await mark(false);
 }
 
 /**
@@ -66,8 +77,13 @@ export async function addressJudge(id: string, move: Move, bench: Bench): Promis
   const controller = new AbortController();
   useCalls.setState({ [id]: { status: 'pending', call, controller } });
   await saved;
-  await Promise.all([exchange(id, call, bench, controller.signal), fillTheWait(id, bench.adSlot)]);
-  useCalls.setState({ [id]: controller.signal.aborted ? undefined : { status: 'settled' } });
+  const [recess] = await Promise.all([
+    exchange(id, call, bench, controller.signal),
+    fillTheWait(id, bench.adSlot),
+  ]);
+  useCalls.setState({
+    [id]: controller.signal.aborted ? undefined : { status: 'settled', recess },
+  });
 }
 
 /** Hangs up, without counting a failure. With no id, on every session. */

@@ -51,8 +51,8 @@ function Editor(props: SittingProps): ReactElement {
       consent={consent}
       onWrite={(field, text) => saveDraft(session.id, field, text)}
       onSubmit={(brief) => {
-        address((current, now) => submitBrief(current, brief, now));
-        if (!blocked) navigation.replace('CourtHearing', { sessionId: session.id });
+        const sent = address((current, now) => submitBrief(current, brief, now));
+        if (sent) navigation.replace('CourtHearing', { sessionId: session.id });
       }}
       onBack={navigation.goBack}
     />
@@ -86,6 +86,7 @@ function Hearing(props: SittingProps): ReactElement {
           session={session}
           turns={shown}
           standstill={standstill}
+          recess={latest?.status === 'settled' ? latest.recess : undefined}
           blocked={blocked}
           consent={consent}
           desk={desk}
