@@ -23,23 +23,60 @@ const WITHOUT_A_SIGN = [
 ];
 const THOUGHTS = [...SELF_TALK, ...WITHOUT_A_SIGN];
 
-it.each(SELF_TALK)('refuses plain prose that holds %j anywhere', (thought) => {
-  const around = (answer) => [
-    thought,
-    `${thought} ${answer}`,
-    `${thought}\n\n${answer}`,
-    `${answer}\n${thought}`,
-  ];
-  for (const output of [QUESTION, KOREAN_QUESTION].flatMap(around)) {
-    expect(readStatement(output)).toBeNull();
-  }
-  for (const output of around(DECISION)) {
-    expect(readVerdict(`${output}\n${JSON.stringify({ scores })}`)).toBeNull();
-  }
+describe.each(SELF_TALK)('plain prose that holds %j', (thought) => {
+  const withScores = (prose) => `${prose}\n${JSON.stringify({ scores })}`;
+
+  it('gives the answer that stands before or after it', () => {
+    const around = (answer) => [`${thought}\n\n${answer}`, `${answer}\n${thought}`];
+    for (const text of [QUESTION, KOREAN_QUESTION]) {
+      expect(around(text).map(readStatement)).toEqual([{ text }, { text }]);
+    }
+    for (const output of around(DECISION)) {
+      expect(readVerdict(withScores(output))).toEqual({ verdict: DECISION, scores });
+    }
+  });
+
+  it('is refused when nothing shows where the thinking stops', () => {
+    const around = (answer) => [thought, `${thought} ${answer}`, `${thought}\n\nHe goes free.`];
+    for (const output of [QUESTION, KOREAN_QUESTION].flatMap(around)) {
+      expect(readStatement(output)).toBeNull();
+    }
+    for (const output of around(DECISION)) expect(readVerdict(withScores(output))).toBeNull();
+  });
 });
 
-it('refuses Korean prose that slips into English', () => {
-  expect(readVerdict(`피고인은 무죄입니다.\n${WITHOUT_A_SIGN[0]}`)).toBeNull();
+it('drops the English that Korean prose slips into', () => {
+  const verdict = '피고인은 무죄입니다.';
+  expect(readVerdict(`${verdict}\n${WITHOUT_A_SIGN[0]}`)).toEqual({ verdict, scores: null });
+});
+
+it('starts formal Korean where the formality does', () => {
+  const verdict = '사기죄의 성립을 인정합니다.';
+  expect(readVerdict(`직원 경고, 확인 안 함 → 고의.\n\n${verdict}`)).toEqual({
+    verdict,
+    scores: null,
+  });
+});
+
+it.each([
+  'Thank you.\n\nMr Pyeon goes free.\n\nHad he lied, he would be guilty.',
+  `Thank you.\n\n${DECISION}\n\nHad he lied, he would be guilty.`,
+  'The charge is not made out.\n\nCounsel, your use of the rota was excellent.',
+  'Please be seated, counsel.\n\nNothing shows that he saw her.\n\nI find the accused not guilty.',
+  '피고인은 약속대로 세금을 냈습니다.\n\n따라서 피고인은 무죄입니다.',
+  'The court rules on each sum.\n| ₩5,400,000 | Proved |\n| ₩1,800,000 | Not proved |',
+  `${DECISION}\n\nThe law requires 30 days’ notice, and the facts show 12 calls.`,
+])('keeps a plain verdict whole: %j', (verdict) => {
+  expect(readVerdict(verdict)).toEqual({ verdict, scores: null });
+});
+
+it.each([
+  'Middling advocacy, so law stays under 12.',
+  '**Scores:**\n- Facts: 30\n- Law: 18/25\n- Precedent (15): thin.',
+  '| Criterion | Score |\n|---|---|\n| Facts | 20 |',
+  '점수\n사실 활용: 19점\n설득력 17/25',
+])('leaves the untrusted scores out of a plain verdict: %j', (scoring) => {
+  expect(readVerdict(`${DECISION}\n\n${scoring}`)).toEqual({ verdict: DECISION, scores: null });
 });
 
 it.each(WITHOUT_A_SIGN)('drops %j, since it is not said in court', (thought) => {
@@ -50,14 +87,6 @@ it.each(WITHOUT_A_SIGN)('drops %j, since it is not said in court', (thought) => 
 it.each(THOUGHTS)('takes the answer that is labelled after %j', (thought) => {
   expect(readStatement(`${thought}\nFinal answer: ${QUESTION}`)).toEqual({ text: QUESTION });
   expect(readVerdict(`${thought}\nVerdict: ${DECISION}`).verdict).toBe(`Verdict: ${DECISION}`);
-});
-
-it('never tears a plain verdict’s last words from its decision', () => {
-  const aside = 'Had he lied, he would be guilty.';
-  expect(readVerdict(`Thank you.\n\n${DECISION}\n\n${aside}`).verdict).toBe(
-    `${DECISION}\n\n${aside}`
-  );
-  expect(readVerdict(`Thank you.\n\nMr Pyeon goes free.\n\n${aside}`)).toBeNull();
 });
 
 it('keeps a plain verdict that speaks of the learner', () => {
