@@ -18,6 +18,7 @@ import {
   queryRows,
   serverEnvironment,
   startProgram,
+  startScript,
   startTestServer,
 } from '@test/server';
 
@@ -72,11 +73,8 @@ describe('with a server running', () => {
     );
   });
 
-  it('starts as a program from its settings, and ends cleanly when told to', async () => {
-    const program = startProgram(
-      'server/main.ts',
-      serverEnvironment(server.databaseUrl, server.model.url)
-    );
+  it('starts from its settings with npm, and ends cleanly when npm is told to', async () => {
+    const program = startScript('server', serverEnvironment(server.databaseUrl, server.model.url));
     try {
       expect(await health(await program.address())).toBe(200);
     } finally {

@@ -13,22 +13,15 @@ export interface Program {
 }
 
 const ROOT = join(__dirname, '../..');
-// As `npm run server` has them, between `node` and its file.
+// As `npm run server` has them, between `exec node` and its file.
 const NODE_FLAGS: string[] = JSON.parse(readFileSync(`${ROOT}/package.json`, 'utf8'))
   .scripts.server.split(' ')
-  .slice(1, -1);
+  .slice(2, -1);
 const ADDRESS = /http:\/\/127\.0\.0\.1:\d+(?=\D)/;
 
 /** The program sees only the variables given, so a developer's own model is never called. */
-export function startProgram(
-  path: string,
-  env: Record<string, string>,
-  args: string[] = []
-): Program {
-  const child = spawn(process.execPath, [...NODE_FLAGS, path, ...args], {
-    cwd: ROOT,
-    env: { NODE_ENV: 'production', ...env },
-  });
+function start(command: string, args: string[], env: Record<string, string | undefined>): Program {
+  const child = spawn(command, args, { cwd: ROOT, env: { NODE_ENV: 'production', ...env } });
   let stdout = '';
   let stderr = '';
   child.stdout.setEncoding('utf8').on('data', (chunk: string) => (stdout += chunk));
@@ -39,9 +32,21 @@ export function startProgram(
     const found = ADDRESS.exec(stdout)?.[0];
     if (found) return found;
     const next = await Promise.race([once(child.stdout, 'data'), finished]);
-    if ('exitCode' in next) throw new Error(`${path} ended before it listened: ${stderr}`);
+    if ('exitCode' in next) throw new Error(`The program ended before it listened: ${stderr}`);
     return address();
   }
 
   return { process: child, finished, address };
+}
+
+export function startProgram(
+  path: string,
+  env: Record<string, string>,
+  args: string[] = []
+): Program {
+  return start(process.execPath, [...NODE_FLAGS, path, ...args], env);
+}
+
+export function startScript(name: string, env: Record<string, string>): Program {
+  return start('npm', ['run', '--no-update-notifier', name], { PATH: process.env.PATH, ...env });
 }
