@@ -1,11 +1,11 @@
 /** Puts the server together, and starts and stops it. */
 
-import type { AddressInfo, Socket } from 'node:net';
+import type { AddressInfo } from 'node:net';
 
 import accepts from '@fastify/accepts';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import { fastify, type FastifyInstance, type FastifyRequest, LogController } from 'fastify';
+import { fastify, type FastifyInstance, LogController } from 'fastify';
 
 import { JUDGE_TIMEOUT_MS } from '@core/court/Limits';
 import { BUNDLED_CASES, type ChatModel, readCaseFiles } from '@server/judge';
@@ -14,10 +14,11 @@ import {
   handleRefusals,
   healthRoutes,
   hearingRoutes,
+  refuse,
   reportRoutes,
 } from '@server/routes';
-import { refuse } from '@server/routes/Refusals';
 
+import { drainOnClose, dropForwardedPorts } from './Connections';
 import { type Database, openDatabase } from './Database';
 import { failureKind, OperatorError, Refusal } from './Failures';
 import type { ServerSettings } from './Settings';
@@ -41,33 +42,6 @@ const DELIVERY_MS = 3000;
 
 /** Early enough for the refusal to reach an app that is still waiting. */
 export const JUDGE_DEADLINE_MS = JUDGE_TIMEOUT_MS - DELIVERY_MS;
-
-/** Node's `close` ends only connections that are between requests, and stops timing the others. */
-function drainOnClose(app: FastifyInstance, graceMs: number): void {
-  const { server } = app;
-  const unused = new Set<Socket>();
-  server.on('connection', (socket) => {
-    unused.add(socket);
-    socket.once('close', () => unused.delete(socket));
-  });
-  server.on('request', ({ socket }) => unused.delete(socket));
-
-  app.addHook('preClose', async () => {
-    for (const socket of unused) socket.destroy();
-    // A connection that is busy when closing starts would otherwise idle on for over a minute.
-    server.keepAliveTimeout = 1;
-    const cutOff = setTimeout(() => server.closeAllConnections(), graceMs);
-    server.once('close', () => clearTimeout(cutOff));
-  });
-}
-
-/** Some proxies write `192.0.2.1:5001` or `[2001:db8::1]:5001`, which Fastify takes for the address. */
-async function dropForwardedPorts({ raw: { headers } }: FastifyRequest): Promise<void> {
-  headers['x-forwarded-for'] &&= String(headers['x-forwarded-for']).replace(
-    /\[|\](?::\d+)?|(\.\d+):\d+/g,
-    '$1'
-  );
-}
 
 async function buildApp(db: Database, options: ServerOptions): Promise<FastifyInstance> {
   const { settings, model, casesFolder = BUNDLED_CASES } = options;
