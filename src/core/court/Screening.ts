@@ -16,7 +16,7 @@ const AFTER_WON =
 export const WON = String.raw`(?: ?(?:원(?:(?![가-힣])|${AFTER_WON})|won\b(?!['’]t)|KRW)|원인)`;
 const NOT_WON = String.raw`(?!(?<=\d{5})${WON})`;
 /** Beside a date, a round figure is a sum even without its currency. */
-const NOT_A_SUM = String.raw`(?<!\D\d{3,5}000)(?!만?${WON})`;
+const NOT_A_SUM = String.raw`(?<!\D\d{2,4}0000)(?!만?${WON})`;
 
 const GAP = String.raw`(?: ?(?:국?에|의|다시|대시),? ?|[\s.\-_/·ㆍ\u119E\u11A2・‧•∙~()]{0,5})`;
 const DASH = String.raw`\s{0,2}-{1,2}\s{0,2}`;
