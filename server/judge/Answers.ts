@@ -13,7 +13,7 @@ import {
 
 import { parseStrictly } from './LooseJson';
 import { spokenPart, STATEMENT_VOICE, VERDICT_VOICE } from './LooseProse';
-import { type JsonBlock, presentable, splitOutput, spokenChildren, wordsIn } from './ModelOutput';
+import { type JsonBlock, presentable, splitOutput, wordsIn } from './ModelOutput';
 
 const CRITERION_KEYS: Record<Criterion, RegExp> = {
   facts: /^facts?$/i,
@@ -23,13 +23,11 @@ const CRITERION_KEYS: Record<Criterion, RegExp> = {
 };
 
 /** The name that was asked for, and then the names that models give it. */
-const VERDICT_KEYS = [
-  /^verdict$/i,
-  /^(?:judge?ment|decision|ruling|판결문?|주문)$/i,
-  /^(?:statement|text)$/i,
-];
+const VERDICT_KEYS = [/^verdict$/i, /^(?:judge?ment|decision|ruling|판결문?|주문)$/i];
 const STATEMENT_KEYS = [/^statement$/i, /^(?:text|response|reply|message|content|judge)$/i];
-const REASONS_KEY = /^(?:reasons?|explanation|rationale|이유)$/i;
+const REASONS_KEY = /^(?:reasons?|explanation|이유)$/i;
+const ENVELOPE_KEY =
+  /^(?:0|(?:final_?)?(?:answer|response)|arguments|data|final|output|parameters|properties|result)$/i;
 
 function field(value: unknown, key: RegExp): unknown {
   if (typeof value !== 'object' || value === null) return undefined;
@@ -40,17 +38,22 @@ function firstField(value: unknown, keys: RegExp[]): unknown {
   return keys.map((key) => field(value, key)).find(Boolean);
 }
 
-/** Steps inside an envelope such as `{"result": {…}}`. */
+/** The answer inside an envelope such as `{"result": {…}}`, if there is one. */
 function unwrap(value: unknown): unknown {
-  if (typeof value === 'string')
+  if (typeof value === 'string') {
     return value.startsWith('{') ? unwrap(parseStrictly(value)) : undefined;
-  const speech = field(value, /^(?:statement|verdict)$/i);
-  if (speech !== undefined) return unwrap(speech) ?? value;
-  return spokenChildren(value).map(unwrap).find(Boolean);
+  }
+  if (firstField(value, [...VERDICT_KEYS, /^statement$/i])) return value;
+  const inside = field(value, ENVELOPE_KEY);
+  return inside === undefined ? undefined : unwrap(inside);
 }
 
 function scoreEntry(answer: unknown, criterion: Criterion): unknown {
   return field(field(answer, /^scores?$/i) ?? answer, CRITERION_KEYS[criterion]);
+}
+
+function hasScores(answer: unknown): boolean {
+  return scoreEntry(answer, 'facts') !== undefined;
 }
 
 /** 20, "20", "20/25" and {"score": 20} all say twenty. Anything else is left to be refused. */
@@ -86,7 +89,9 @@ function answersIn(blocks: JsonBlock[]): JsonBlock[] {
 }
 
 function verdictIn({ value }: JsonBlock): string {
-  const decision = firstField(value, VERDICT_KEYS);
+  // Without scores, an object with a `text` may be a reasoning part or a line of the transcript.
+  const decision =
+    firstField(value, VERDICT_KEYS) ?? (hasScores(value) && field(value, /^(?:statement|text)$/i));
   return presentable(wordsIn(decision && [decision, field(value, REASONS_KEY)]), VERDICT_LENGTH);
 }
 
@@ -101,7 +106,7 @@ export function readVerdict(output: string): VerdictResponse | null {
   if (!verdict) return null;
 
   // Two differing sets are a draft and its correction, or one quoted from a brief: no telling which.
-  const scored = blocks.filter(({ value }) => scoreEntry(value, 'facts') !== undefined);
+  const scored = blocks.filter(({ value }) => hasScores(value));
   const sets = scored.map(readScores);
   const isAgreed = new Set(sets.map((set) => JSON.stringify(set))).size === 1;
   return {
@@ -114,8 +119,10 @@ export function readVerdict(output: string): VerdictResponse | null {
 function statementIn({ value }: JsonBlock): string {
   // A model may echo the transcript, or carry it on with the learner's next reply.
   if (field(value, /^speaker$/i) === 'learner') return '';
-  const parts = [firstField(value, STATEMENT_KEYS), field(value, /^question$/i)];
-  return presentable(wordsIn(parts), JUDGE_TURN_LENGTH);
+  const statement = wordsIn(firstField(value, STATEMENT_KEYS));
+  const question = wordsIn(field(value, /^question$/i));
+  const text = statement.includes(question) ? statement : `${statement}\n\n${question}`;
+  return presentable(text, JUDGE_TURN_LENGTH);
 }
 
 /** Null if the output holds no prose for the learner. */

@@ -2,21 +2,32 @@
 
 import { jsonrepair } from 'jsonrepair';
 
+import { anyOf } from './Patterns';
+import { findThoughts } from './SelfTalk';
+
 const SPOKEN_KEY =
-  /"(statement|question|verdict|reasons?|explanation|rationale)"\s*[:：]\s*"(?:"")?/;
-/** Each way in which such a string can be seen to end, whatever became of its closing quote. */
-const STRING_ENDS = [
-  /(?:"""|["”'])?[\s,，]{0,20}(?=["“'][\p{L}\w ]{1,30}["”']\s*[:：]\s*(?:["“'{[\d]|true|false|null))/u,
-  /",\s*(?=\w+\s*:\s*["'{[\d]|\/[/*]|"\w+"\s*:)/,
-  /["”][\s,]*(?=\})/,
-  /"(?:\s*,\s*(?:"\w*"?)?)?\s*$/,
-];
+  /["“”']?\b(statement|question|verdict|reasons?|explanation)["”']?(?:\s*[:：]\s*|(?<=") )"(?:"")?/;
+/** Where such a string ends. When in doubt it ends early, since what follows may be private. */
+const STRING_END = anyOf(
+  // Its closing quote, before the next key, a comment, a new line or the end.
+  /"(?:"")?(?:\s*[,，;])+\s*(?=["“']?[\p{L}\w]{1,30}["”']?\s*[:：[{]|"\w+"\s*"|"[^"\s]*"?\s*$)/u,
+  /"(?:"")?[ \t,，]*(?:(?:\/\/|#).*|(?=[\r\n}\]]|\/\*|$))[\s,]*/,
+  // The next field or the last brace, whatever became of the closing quote.
+  /["”']?[\s,，]{0,20}(?="[\p{L}\w ]{1,30}"\s*[:：]\s*(?:["“'{[\d]|true|false|null))/u,
+  /["”']?[\s,，]{0,20}(?=[“'](?:scores?|feedback)[”']\s*[:：]|\}(?:\n|$))/
+);
 const SPOKEN_STRING = new RegExp(
-  `${SPOKEN_KEY.source}((?:\\\\[^]|[^\\\\])*?)(?:(${STRING_ENDS.map(({ source }) => source).join('|')})|\\\\?$)`,
+  String.raw`(?<=[{}\],"\n] {0,20})${SPOKEN_KEY.source}((?:\\[^]|[^\\])*?)(?:(${STRING_END.source})|(?:\\(?:u\w{0,3})?)?$)`,
   'giu'
+);
+/** A key, a brace or a comment that damage has left among the words. */
+const DEBRIS = anyOf(
+  /["”']?[\w-]{1,40}["”']:? ["{[]|"[\w-]{1,40}"?: ?["{[]|[{,] ?\w{1,40}: [{[]/,
+  /[",] "\w{1,40}":|",? "\w{1,40} "|"\}|\/\/ |\/\*/
 );
 const ESCAPE = /\\(?:u[\da-f]{4}|[^])/gi;
 const ESCAPED_LAYOUT = /(?<=[{}]|["\d}],)\\n|\\n(?= *\})/g;
+const LOST_BRACE = /(?<=\w"?: ?)(?="\w+": ?["\d])/g;
 
 function attempt(parse: () => unknown): unknown {
   try {
@@ -31,10 +42,26 @@ export function parseStrictly(source: string): unknown {
   return attempt(() => JSON.parse(source));
 }
 
-/** After a blank line, a string that never closes has run on into the model's second thoughts. */
+export function withoutDebris(text: string): string {
+  const at = text.search(DEBRIS);
+  return at < 0 ? text : text.slice(0, at).replace(/["”']?[\s,;{]{0,20}$/, '');
+}
+
+/** A string with no clear end stops at an unpaired quote after a sentence, or else at a blank line. */
+function unclosedText(written: string): string {
+  const [start = '', ...rest] = written.split(/(?<!\\)"/);
+  const hasEnded = rest.length % 2 === 1 && /^.*[.?!]$/.test(start);
+  return hasEnded ? start : `${written.replace(/\n *\n[^]*/, '')}…`;
+}
+
 function spokenText(written: string, isClosed: boolean): string {
-  const text = isClosed ? written : `${written.replace(/\n *\n[^]*/, '')}…`;
+  const runsIntoThought = findThoughts(written.split('\n').slice(1)).includes(true);
+  const text = isClosed && !runsIntoThought ? written : unclosedText(written);
   return text.replace(ESCAPE, (escape) => String(parseStrictly(`"${escape}"`) ?? escape[1]));
+}
+
+function depthAtEnd(source: string): number {
+  return source.split(/[{[]/).length - source.split(/[}\]]/).length;
 }
 
 /**
@@ -43,17 +70,26 @@ function spokenText(written: string, isClosed: boolean): string {
  */
 function repair(source: string): unknown {
   const spoken: Record<string, string> = {};
-  const mended = source
-    .replace(ESCAPED_LAYOUT, '\n')
-    .replace(SPOKEN_STRING, (_, key: string, written: string, end?: string) => {
-      const text = spokenText(written, end !== undefined);
-      spoken[key] ??= text;
+  const mended = source.replace(
+    SPOKEN_STRING,
+    (_, key: string, written: string, end: string | undefined, at: number) => {
+      const text = withoutDebris(spokenText(written, end !== undefined));
+      if (depthAtEnd(source.slice(0, at)) === 1) spoken[key] = text;
       return `"${key}": ${JSON.stringify(text)}, `;
-    });
-  return attempt(() => JSON.parse(jsonrepair(mended))) ?? spoken;
+    }
+  );
+  const read = (json: string): unknown =>
+    JSON.parse(json, (_, value) => (typeof value === 'string' ? withoutDebris(value) : value));
+  return Object.assign(
+    {},
+    attempt(() => read(jsonrepair(mended))),
+    spoken
+  );
 }
 
 /** Repair comes second, since it refuses valid JSON whose last string has an unmatched bracket. */
 export function parseLoosely(source: string): unknown {
-  return parseStrictly(source) ?? repair(source);
+  return (
+    parseStrictly(source) ?? repair(source.replace(ESCAPED_LAYOUT, '\n').replace(LOST_BRACE, '{'))
+  );
 }

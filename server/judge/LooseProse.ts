@@ -1,5 +1,6 @@
 /** Finds what is said in court in output that ignored the JSON it was asked for. */
 
+import { withoutDebris } from './LooseJson';
 import { anyOf } from './Patterns';
 import { findThoughts } from './SelfTalk';
 
@@ -33,7 +34,7 @@ export const VERDICT_VOICE: Voice = {
   opening: anyOf(
     /^[^\p{L}]*(?:(?:final )?(?:verdict|judge?ment|decision|ruling|findings of fact)|판 ?결문?|주 ?문|선고) *(?:[:.\]】]|[^\p{L}]*$)/u,
     /^(?:not )?guilty\b(?![^.]*\?)|\b(?:the|this) court (?:finds|holds|rules|acquits|convicts|has heard)\b/,
-    /\bI (?:acquit|convict|(?:find|hold|rule)\b[^.]*\b(?:guilty|accused|defendant|charge|claim|prosecution|defen[cs]e))/,
+    /\bI (?:acquit|convict|(?:find|hold|rule)\b[^.]{0,80}\b(?:guilty|accused|defendant|charge|claim|prosecution|defen[cs]e))/,
     /(?:^|\. )(?!so\b|if\b).{0,70}\b(?:is|are|stands) (?:found )?(?:(?:not )?guilty|acquitted|convicted|dismissed|upheld)/,
     /^(?:(?:본 |이 )?(?:법원|재판부)|피고|원고)[^.]*(?:[무유]죄|기각|취소|인정한다|처한다)|(?:선고(?:합|하겠습)|[무유]죄(?:입|로 [가-힣]+))니다/
   ),
@@ -41,11 +42,21 @@ export const VERDICT_VOICE: Voice = {
 };
 
 /** Scores that were not given as JSON are not trusted, so the learner is not shown them. */
-const SCORING = anyOf(
-  /\b(?:facts|law|precedent|persuasi\w+|score)\b(?: [a-z]+){0,2}[\s:(|=–-]+\d{1,3} ?(?:$|[/)|]|[.,;](?!\d)|[–—-] |points|out of)/,
-  /(?:사실|법리|법률|판례|설득|총점|점수)[^.]{0,12}\d{1,3} ?(?:점|\/|\||$)/,
-  /^\|(?:[-:| ]+$|.*(?:score|점수))|^[^\p{L}]*(?:scores?|total|점수|채점)[^\p{L}]*$/u
+const SCORE = anyOf(
+  /\b(?:facts|law|precedent(?: use)?|persuasi\w+|score)(?: (?:is|gets|stays|about|under)){0,2}[ :(|=–-]{1,4}\d{1,3} ?(?:$|[/)|]|[.,;](?!\d)|[–—-] |points|out of)/,
+  /(?:사실(?: ?관계| 활용)?|법리|법률|판례(?: 활용)?|설득력?|총점|점수)[은는]?[ :(|]{1,4}\d{1,3} ?(?:점|\/ ?(?:25|100)|\||$)/
 );
+const SCORE_HEADING =
+  /^\|(?:[-:| ]+$|.*(?:score|점수))|^[^\p{L}]*(?:scores?|total|점수|채점)[^\p{L}]*$/iu;
+const SENTENCE_BREAK = /(?<=\D[.?!] )/;
+
+function withoutScores(line: string): string[] {
+  if (SCORE_HEADING.test(line)) return [];
+  const sentences = line.split(SENTENCE_BREAK);
+  return SCORE.test(sentences[0] ?? '')
+    ? []
+    : [sentences.filter((said) => !SCORE.test(said)).join('')];
+}
 
 /** A line as written, and without its quotations. */
 interface Line {
@@ -82,12 +93,11 @@ function spokenLines(lines: Line[], voice: Voice): Line[] {
 
 /** The part of the prose that is said in court, or nothing. */
 export function spokenPart(prose: string, voice: Voice): string {
-  const lines = (prose.split(LABEL).at(-1) ?? '')
+  const lines = (withoutDebris(prose).split(LABEL).at(-1) ?? '')
     .trim()
     .split('\n')
     .map((text) => ({ text, own: text.replace(QUOTATION, '').trim() }));
   return spokenLines(lines, voice)
-    .filter(({ own }, index) => index === 0 || !SCORING.test(own))
-    .map(({ text }) => text)
+    .flatMap(({ text }, index) => (index === 0 ? text : withoutScores(text)))
     .join('\n');
 }

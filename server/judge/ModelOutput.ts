@@ -4,6 +4,7 @@ import type { LengthLimit } from '@core/court/Limits';
 import { cleanText } from '@core/text';
 
 import { parseLoosely, parseStrictly } from './LooseJson';
+import { findThoughts } from './SelfTalk';
 import { hasClosedReasoning, lastChannel, withoutTaggedReasoning } from './TaggedReasoning';
 
 export interface JsonBlock {
@@ -22,10 +23,10 @@ export interface ModelOutput {
 /** Code fences, answer tags, and the Markdown that the app would show as typed. */
 const MARKUP = /```[a-z]*|<\/?(?:answer|response|verdict)>|^(?:#{1,6}|>) +/gim;
 /** Asterisks that mask a name or a number are not emphasis. */
-const BOLD = /(?<![\p{L}*])\*\*([^\s*-][^*\n]*)\*\*/gu;
+const BOLD = /(?<![\p{L}*])\*{2,3}([^\s*-][^*\n]*(?<![ -]))\*{2,3}/gu;
 
 /** A brace that opens an object, as opposed to one in a sentence. */
-const OPENING_BRACE = /\{(?=\s*(?:\\?["'“‘]|\/[/*]|[\p{L}_]+\s*:|$))/u;
+const OPENING_BRACE = /\{(?=\s*(?:\\?["'“”‘]|\/[/*]|[\p{L}_]+"?\s*:|$))/u;
 /** One of the answer's keys that has lost its brace. */
 const STRAY_KEY = /["“](?:statement|verdict|scores?|feedback)\\?["”]\s*:/;
 /** A judge may write `two "facts": …` or `[Precedent: …]`, so these need a JSON value as well. */
@@ -65,6 +66,12 @@ function bareAnswer(output: string): string {
 /** Room for "Here is the verdict:", and not for a train of thought. */
 const LONGEST_PREAMBLE = 40;
 
+/** Unless the model has left the string to think again, the line breaks in it are the judge's. */
+function keepParagraphs(speech: string): string {
+  const lines = speech.split('\n');
+  return findThoughts(lines).includes(true) ? speech : lines.join('\\n');
+}
+
 /**
  * Output that reached the token cap, or nothing if its answer cannot be seen to have begun:
  * reasoning that the chat template opened has no mark until it ends.
@@ -73,8 +80,7 @@ export function salvageCutOff(output: string, isReasoningApart: boolean): string
   const jsonAt = bareAnswer(output).search(JSON_START);
   const hasBegun =
     isReasoningApart || hasClosedReasoning(output) || (jsonAt >= 0 && jsonAt <= LONGEST_PREAMBLE);
-  // The model did not abandon its last string, so the line breaks in it are the judge's.
-  return hasBegun ? output.replace(UNFINISHED_SPEECH, (text) => text.replaceAll('\n', '\\n')) : '';
+  return hasBegun ? output.replace(UNFINISHED_SPEECH, keepParagraphs) : '';
 }
 
 /** The object that opens `text`, or the abandoned start of one. */
@@ -102,19 +108,16 @@ export function splitOutput(output: string): ModelOutput {
 }
 
 const UNSPOKEN_KEY =
-  /think|thought|scratchpad|internal|private|hidden|^(?:analysis|draft|notes?|plan|reasoning|speaker|role|type)/i;
-
-/** What an object or array holds, but for the model's notes to itself. */
-export function spokenChildren(value: unknown): unknown[] {
-  if (typeof value !== 'object' || value === null) return [];
-  return Object.entries(value)
-    .filter(([key]) => !UNSPOKEN_KEY.test(key))
-    .map(([, child]) => child);
-}
+  /think|thought|scratchpad|internal|private|hidden|^(?:analysis|draft|notes?|plan|speaker|role|type)/i;
 
 /** Every string in a JSON value, as paragraphs. */
 export function wordsIn(value: unknown): string {
-  return typeof value === 'string' ? value : spokenChildren(value).map(wordsIn).join('\n\n');
+  if (typeof value === 'string') return value;
+  if (typeof value !== 'object' || value === null) return '';
+  return Object.entries(value)
+    .filter(([key]) => !UNSPOKEN_KEY.test(key))
+    .map(([, child]) => wordsIn(child))
+    .join('\n\n');
 }
 
 /** Text fit for the learner: free of JSON and within the limit. Empty if no word is left. */

@@ -6,7 +6,7 @@ const TAG =
 
 /** How each family of models opens and closes its reasoning, as its chat template has it. */
 const REASONING_MARKS: [RegExp, RegExp][] = [
-  [new RegExp(`<${TAG}(?: [^<>]*)?>`), new RegExp(`</${TAG}>`)],
+  [new RegExp(`<${TAG}(?: \\w+=[^<>]*)?>`), new RegExp(`</${TAG}>`)],
   [/\[THINK\]/, /\[\/THINK\]/],
   [/◁think▷/, /◁\/think▷/],
   [/<\|(?:start_thinking|begin_of_thought)\|>/, /<\|(?:end_thinking|end_of_thought)\|>/],
@@ -17,12 +17,9 @@ const REASONING_MARKS: [RegExp, RegExp][] = [
   [/to=self<\|message\|>/, /to=user<\|message\|>/],
   [
     /<\|channel\|?>(?:analysis|thought)/,
-    /<\|channel\|>(?:final|commentary).{0,40}?<\|message\|>|<\|end\|>(?=\s*[^\s<])|<channel\|>|assistantfinal/,
+    /<\|channel\|>(?:final|commentary).{0,40}?<\|message\|>|<channel\|>|assistantfinal/,
   ],
-  [
-    /Here (?:are my reasoning steps|is my thought process):/,
-    /\[BEGIN FINAL RESPONSE\]|Here is my response:/,
-  ],
+  [/Here are my reasoning steps:/, /\[BEGIN FINAL RESPONSE\]/],
 ];
 const REASONING_START = `(?:${REASONING_MARKS.map(([start]) => start.source).join('|')})`;
 const REASONING_END = `(?:${REASONING_MARKS.map(([, end]) => end.source).join('|')})`;
@@ -32,20 +29,28 @@ const REASONING = new RegExp(`${REASONING_START}[^]*?(?:${REASONING_END}|$)`, 'g
 /** Some chat templates open the reasoning themselves, so that only its end is in the output. */
 const UNOPENED_REASONING = new RegExp(`^[^]*${REASONING_END}`, 'i');
 
-/** Marks whose ends mean nothing without their starts. */
-const FENCED_REASONING =
-  /```thinking[^]*?(?:```|$)|<details type="reasoning"[^]*?(?:<\/details>|$)/gi;
+/** Marks whose ends count only after their own starts. Tags are here too, since they can nest. */
+const PAIRED_REASONING = new RegExp(
+  [
+    `<(${TAG})>[^]*?</\\1>`,
+    /```thinking[^]*?(?:```|$)/.source,
+    /<details type="reasoning"[^]*?(?:<\/details>|$)/.source,
+    /^Here is my thought process:[^]*?(?:Here is my response:|$)/.source,
+    /<\|channel\|>analysis(?:(?!<\|end\|>)[^])*<\|end\|>(?=\s*[^\s<])/.source,
+  ].join('|'),
+  'gi'
+);
 
 const TOKEN = /<[|｜][^<>\s]+>/.source;
 /** Control tokens, with the names of roles and channels that stand between them. */
 const CHANGE_OF_CHANNEL = new RegExp(`${TOKEN}(?:[a-z= ]*${TOKEN})*`);
 /** A server that misses the end of the model's turn passes the mark on, and whatever follows it. */
 const AFTER_THE_TURN =
-  /(?:<\|(?:im_end|eot_id|endoftext)\|>|<(?:end_of_turn|turn\||seed:eos|sep|\/s|\/assistant)>|\[e~\[|\[END FINAL RESPONSE\])[^]*/;
+  /(?:<\|(?:im_end|eot_id|endoftext)\|>|<(?:end_of_turn|turn\||seed:eos|sep|\/assistant)>|<\/s>(?! ?\w)|\[e~\[|\[END FINAL RESPONSE\])[^]*/;
 
 export function withoutTaggedReasoning(output: string): string {
   return output
-    .replace(FENCED_REASONING, '')
+    .replace(PAIRED_REASONING, '')
     .replace(REASONING, '')
     .replace(UNOPENED_REASONING, '');
 }

@@ -45,6 +45,14 @@ describe('a verdict', () => {
     ],
     ['full-width punctuation', `{"verdict"："${verdict}"，"scores": ${SCORES}}`],
     ['escaped line breaks between its fields', ANSWER.replaceAll('\n', '\\n')],
+    ['a reasoning part after it', `${ANSWER}\n{"type": "reasoning", "text": "Hmm."}`],
+    ['a reply made up after it', `${ANSWER}\n{"speaker": "learner", "text": "Thank you."}`],
+    ['nested reasoning after it', `${ANSWER}<thinking>a <reflection>b</reflection> c</thinking>`],
+    ['a comment after the text', ANSWER.replace('.",', '." // go easy\n,')],
+    [
+      'findings by issue',
+      JSON.stringify({ judgment: verdict, issues: [{ verdict: 'No.' }], scores }),
+    ],
     ['an array', `[${ANSWER}]`],
     ['JSON encoded twice', JSON.stringify(ANSWER)],
     ['the same answer twice', `${ANSWER}\n${ANSWER}`],
@@ -91,10 +99,12 @@ describe('a verdict', () => {
     'Intent is judged at payment [Precedent: 2017도4088]. It was not proved.',
     '[Verdict: Not guilty] Intent was not proved.',
     'Counsel relies on two "facts": a refund and a parcel. Neither is proved.',
+    "On 'deception': 2020Do5813 asks for more. Here is my response: it is not proved.",
     '김**과 이**의 번호 ***-****-****는 기록에 없습니다.',
   ])('keeps text that only resembles JSON or Markdown: %s', (text) => {
     const answer = { verdict: text, scores };
     expect(readVerdict(JSON.stringify(answer))).toEqual(answer);
+    expect(readVerdict(JSON.stringify(answer).slice(0, -1))).toEqual(answer);
   });
 
   it('reads line breaks that were escaped twice', () => {
@@ -209,4 +219,26 @@ it('gives nothing, or an answer that the contract takes unchanged, for any jumbl
     }),
     { seed: 5, numRuns: 2000 }
   );
+});
+
+it('shows no JSON and no private field, whichever mark of the JSON is lost, doubled or changed', () => {
+  const outputs = ['go easy SECRET', ['SECRET one', 'SECRET two']].flatMap((thinking) =>
+    [
+      { verdict, thinking, scores },
+      { thinking, verdict, scores },
+    ].map((answer) => `${JSON.stringify(answer, null, 1)}\nHmm, SECRET, was that right?`)
+  );
+  for (const output of outputs) {
+    for (const { 0: mark, index } of output.matchAll(/["{}[\],:]/g)) {
+      for (const instead of ['', mark + mark, "'", '”']) {
+        const damaged = output.slice(0, index) + instead + output.slice(index + 1);
+        const read = readVerdict(damaged);
+        expect([damaged, read?.verdict ?? '']).toEqual([
+          damaged,
+          expect.not.stringMatching(/SECRET|[{}:]/),
+        ]);
+        expect(read?.scores ?? scores).toEqual(scores);
+      }
+    }
+  }
 });

@@ -48,9 +48,15 @@ it('keeps cut-off prose when the server has set the reasoning apart', async () =
   expect(await model({ system: 'Judge.', user: 'Decide.' }, signal)).toBe(message.content);
 });
 
-it('keeps every paragraph of a verdict that was cut off', async () => {
-  const message = { content: '{\n  "verdict": "주문\n\n피고인은 무죄입니다.\n\n고의가 증명되지' };
+it.each([
+  [
+    '주문\n\n피고인은 무죄입니다.\n\n고의가 증명되지',
+    '주문\n\n피고인은 무죄입니다.\n\n고의가 증명되지…',
+  ],
+  ['Not guilty.\n\nWait, no. The user wants', 'Not guilty.…'],
+])('keeps the paragraphs of a cut-off verdict, but no second thoughts: %j', async (text, shown) => {
+  const message = { content: `{\n  "verdict": "${text}` };
   loopback.answerWith({ body: { choices: [{ finish_reason: 'length', message }] } });
   const { verdict } = readVerdict(await model({ system: 'Judge.', user: 'Decide.' }, signal));
-  expect(verdict).toBe('주문\n\n피고인은 무죄입니다.\n\n고의가 증명되지…');
+  expect(verdict).toBe(shown);
 });
