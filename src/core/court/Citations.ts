@@ -26,18 +26,18 @@ const CASE_NUMBER =
   /(?<!\d)((?:19|20|42)\d\d|[5-9]\d)[ -]{0,2}([가-힣]{1,3}?|[a-z]{2,10}(?:[ -][a-z]{2,6})??\.?)[ -]{0,2}(?:제 ?|no\. ?)?(?=(\d+))/gi;
 /** Units, particles and months, which also stand between two numbers. */
 const NOT_A_MARK =
-  /^(?:[년월원만억천백조항층번제에]|(?:[일호동개명회건대의은는이을를와과]|부터|까지|또는|내지|학년도|to)$|jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)/i;
+  /^(?:[년월원만억천백조항층번제에]|(?:[일호동개명회건대의은는이을를와과]|부터|까지|또는|내지|학년도?|선고|판결|to)$|jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)/i;
 const BEFORE_A_RULING = /(?:선고|\. ?자) ?$/;
 const AFTER_A_RULING = /^[번호]? ?(?:판결|결정|사건|전원합의체|\((?:병합|본소|반소|참가)\))/;
 const JOINED = /^(?: ?\([가-힣]{2}\))? ?(?:,? ?(?:and|및)|[,·ㆍ/&와과]) {0,2}(\d+)/;
 /** A number that is a sum, a count, a date or an article. 번 also follows a serial. */
 const QUANTITY = new RegExp(
-  String.raw`^(?:\d\d?0*번|\d+(?:백?만 ?원|${WON}|[억천여년월일개명회건분층조항%]|,\d{3}(?!\d)|\.\d|\. \d\d?\.))`
+  String.raw`^(?:\d\d?0*번|\d+(?:백?만 ?원|${WON}|[억천년월일개명회건분층%]|여(?!기)|조(?!차)|항(?![소고])|,\d{3}(?!\d)|\.\d|\. \d\d?\.))`
 );
 /** A day, a year or a round figure. */
 const EVERYDAY_NUMBER = /^(?:\d\d?|(?:19|20)\d\d|\d+00)$/;
 /** Joined cases were filed together, so their serials lie close. */
-const NEARBY = 50;
+const NEARBY = 100;
 
 interface Mention {
   /** As the court writes it. */
@@ -62,13 +62,14 @@ function isCaseNumber(match: RegExpExecArray, commonMark: string | undefined): b
     return true;
   if (QUANTITY.test(rest)) return false;
   // With a short year, a rare mark is likelier a number plate: 52가1234.
-  if (!commonMark) return !spaced && year.length === 4;
+  if (!commonMark) return !/[ -]/.test(lead) && year.length === 4;
   // A mark of one syllable may be a plain word: "2000도 5", "in 2026 no 302".
   return commonMark.length > 1 || (serial.length > 1 && !/^(?:no\.?|N[Oo]\.)$/.test(spelling));
 }
 
 function continues(first: string, serial: string, after: string): boolean {
-  if (AFTER_A_RULING.test(after)) return true;
+  if (AFTER_A_RULING.test(after) && (/^ ?\(/.test(after) || !EVERYDAY_NUMBER.test(serial)))
+    return true;
   if (QUANTITY.test(serial + after)) return false;
   const distance = Number(serial) - Number(first);
   const sameLength = serial.length === first.length;

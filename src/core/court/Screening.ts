@@ -30,23 +30,24 @@ const DOTTED_DATE = String.raw`\d\d[ .\-]?${MONTH}[ .\-]?${DAY}`;
 const BACK = String.raw`[1-8](?:[ \-]?\d{6}|\d\d[ \-]\d{4}|\d{3}[ \-]\d{3})`;
 const PROSE = String.raw`[^\d０-９₩]`;
 /** Words between the halves that name the second: "이고 뒷자리는", ", last 7 digits". */
-const LABEL = `${PROSE}{0,24}(?:[뒷뒤]|[Ll]ast|[Bb]ack)(?: ?7 ?자리| 7 digits)?${PROSE}{0,18}`;
+const LABEL = `${PROSE}{0,24}(?:뒷|뒤(?=[는가에] )|뒤(?=[7가-힣 ]{0,5}(?:자리|번호))|[Ll]ast(?= (?:7|seven|half|part|digits))|[Bb]ack(?= half|:))(?: ?7 ?자리| 7 digits)?${PROSE}{0,18}`;
 
 // Only the shape is checked: a number with a slip in it still gives most of itself away.
 const REGISTRATION = [
   String.raw`${DATE}${DASH}\d{7}`,
+  String.raw`\d\d${MONTH}${DAY}[ .][1-8]\d{6}${NOT_WON}`,
   `${DATE}(?:${GAP}|, ?|${LABEL})${BACK}${NOT_A_SUM}`,
   `(?:${DOTTED_DATE}${GAP}|(?:19|20)${DOTTED_DATE}${DASH})${BACK}${NOT_A_SUM}`,
   String.raw`\d(?: \d){5}${GAP}[1-8](?: \d){6}`,
   `[${SPELLED}]{6}${GAP}[${SPELLED}]{7}`,
   `(?<=뒷 ?자리${PROSE}{0,5})${BACK}`,
   // A digit too few or too many, in either half. Two dates are a period.
-  String.raw`\d{5,7}${DASH}${BACK}${NOT_A_SUM}`,
+  String.raw`\d{5,7}(?<!000)${DASH}${BACK}${NOT_A_SUM}`,
   String.raw`(?!\d{7})${DATE}${DASH}(?!${DATE}\b)[1-8]\d{5,7}${NOT_A_SUM}`,
 ];
 
 const AREA = String.raw`(?:1[016-9]|2|[3-6][1-5]|50\d?|70)`;
-const SUBSCRIBER = String.raw`${AREA}${GAP}\d{3,4}${GAP}\d{4}`;
+const SUBSCRIBER = String.raw`${AREA}\)?${GAP}\d{3,4}${GAP}\d{4}`;
 const DATE_SO_FAR = String.raw`\b(?:20\d\d[.\-/] ?(?:\d\d?[.\-/] ?)?|${MONTH}[.\-/])`;
 /** The 02 of "2026.03.02 1500000원" is not Seoul. */
 const NOT_A_DATE = String.raw`(?!(?<=${DATE_SO_FAR})02[^\d-])`;
@@ -57,7 +58,7 @@ const PHONE = [
   String.raw`0${AREA}(?!,\d{3}, ), ?\d{3,4}, ?\d{4}`,
   String.raw`\+[1-9](?:[ .\-()]{0,2}\d){9,13}${NOT_WON}`,
   // Any grouping, or a digit too few or too many. Figures go first, since 이야 starts with a numeral.
-  String.raw`010(?:(?:${GAP}\d){8}|${GAP}\d{4}(?:${GAP}\d{3,5}|\d${GAP}\d{4}))`,
+  String.raw`010(?:(?:${GAP}\d){8}|${GAP}\d{4}(?:${GAP}\d{3,5}(?![공영일삼사오육칠팔구])|\d${GAP}\d{4}))`,
   `(?:[0Oo]1[0Oo]|0 1 0|[공영]일[공영])(?:${GAP}${NUMERAL}){8}`,
 ];
 

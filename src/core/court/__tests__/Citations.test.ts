@@ -138,3 +138,13 @@ test('the passages always add up to the text', () => {
     SEEDED
   );
 });
+
+it.each([
+  '2020 도 5813조차',
+  '2020 도 5813항소심',
+  '2020선고2020도5813',
+  '2020도5813 및 2019 판결',
+  '2020학년1학기의 2020도5813, 2026-covid-19',
+])('finds one case number in %j', (text) => {
+  expect(findCaseNumbers(text)).toEqual(['2020도5813']);
+});
