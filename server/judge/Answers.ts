@@ -102,7 +102,7 @@ export function readVerdict(output: string): VerdictResponse | null {
   // Beside a verdict field, prose is only chatter or untagged reasoning.
   const verdict =
     blocks.map(verdictIn).findLast(Boolean) ??
-    presentable(spokenPart(split.prose, VERDICT_VOICE), VERDICT_LENGTH);
+    presentable(spokenPart(split, VERDICT_VOICE), VERDICT_LENGTH);
   if (!verdict) return null;
 
   // Two differing sets are a draft and its correction, or one quoted from a brief: no telling which.
@@ -127,9 +127,9 @@ function statementIn({ value }: JsonBlock): string {
 
 /** Null if the output holds no prose for the learner. */
 export function readStatement(output: string): TurnResponse | null {
-  const { blocks, prose } = splitOutput(output);
+  const split = splitOutput(output);
   const text =
-    answersIn(blocks).map(statementIn).findLast(Boolean) ??
-    presentable(spokenPart(prose, STATEMENT_VOICE), JUDGE_TURN_LENGTH);
+    answersIn(split.blocks).map(statementIn).findLast(Boolean) ??
+    presentable(spokenPart(split, STATEMENT_VOICE), JUDGE_TURN_LENGTH);
   return text ? { text } : null;
 }

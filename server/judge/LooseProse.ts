@@ -1,6 +1,7 @@
 /** Finds what is said in court in output that ignored the JSON it was asked for. */
 
 import { withoutDebris } from './LooseJson';
+import type { ModelOutput } from './ModelOutput';
 import { anyOf } from './Patterns';
 import { findThoughts } from './SelfTalk';
 
@@ -91,13 +92,16 @@ function spokenLines(lines: Line[], voice: Voice): Line[] {
   return inCourt(lines.slice(thoughts.lastIndexOf(true) + 1), voice) ?? [];
 }
 
+/** A model that has done its thinking elsewhere is speaking from its first line on. */
+const AFTER_REASONING: Voice = { opening: /^/, closing: /./ };
+
 /** The part of the prose that is said in court, or nothing. */
-export function spokenPart(prose: string, voice: Voice): string {
+export function spokenPart({ prose, followsReasoning }: ModelOutput, voice: Voice): string {
   const lines = (withoutDebris(prose).split(LABEL).at(-1) ?? '')
     .trim()
     .split('\n')
     .map((text) => ({ text, own: text.replace(QUOTATION, '').trim() }));
-  return spokenLines(lines, voice)
+  return spokenLines(lines, followsReasoning ? AFTER_REASONING : voice)
     .flatMap(({ text }, index) => (index === 0 ? text : withoutScores(text)))
     .join('\n');
 }

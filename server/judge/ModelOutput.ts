@@ -18,6 +18,8 @@ export interface ModelOutput {
   blocks: JsonBlock[];
   /** What was written outside the blocks. */
   prose: string;
+  /** Whether the model marked the end of its reasoning. */
+  followsReasoning: boolean;
 }
 
 /** Code fences, answer tags, and the Markdown that the app would show as typed. */
@@ -104,7 +106,11 @@ export function splitOutput(output: string): ModelOutput {
     // The braces hold the block's place, so that a channel with only JSON in it still counts.
     prose += `${before.replace(/”, ?$/, '')}\n{}\n`;
   }
-  return { blocks, prose: lastChannel(prose + rest).replace(LINE_OF_JSON_PUNCTUATION, '') };
+  return {
+    blocks,
+    prose: lastChannel(prose + rest).replace(LINE_OF_JSON_PUNCTUATION, ''),
+    followsReasoning: hasClosedReasoning(output),
+  };
 }
 
 const UNSPOKEN_KEY =

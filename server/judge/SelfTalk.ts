@@ -24,12 +24,16 @@ const TASK_TALK = anyOf(
 
 /** Signs only in a line that does not open in court. */
 const MUSING = anyOf(
-  /\blearner(?:['’]s|[:,])? \w|\bthe user\b(?! of)|\bstep by step/,
   /^[^\p{L}]*(?:okay|ok|alright|hmm+|oh|wait|actually|maybe|probably|also|we need|I think)\b/u,
-  /\blet me(?! explain| remind| add| begin| start| turn| be | say| put| ask)/,
+  /\bstep by step|\blet me(?! explain| remind| add| begin| start| turn| be | say| put| ask)/,
   /\bI(?:['’](?:ll|m|ve|d)| need(?! to (?:hear|know))| should(?! add| explain)| \w+n['’]t)\b|\b\d+(?:, \d+){3}\b/,
-  /학습자|사용자[가는의] [^.]{0,60}(?:답변|요청|원한|원하|역할)/,
   /^\W{0,2}(?:음|흠|아|좋아|잠깐)[,.…]|(?:것 같다|하면 된다|겠다|[하주두가내]자)\./
+);
+
+/** No sign in prose that starts in court: small models call counsel this in their verdicts. */
+const THIRD_PERSON = anyOf(
+  /\blearner(?:['’]s|[:,])? \w|\bthe user\b(?! of)/,
+  /학습자|사용자[가는의] [^.]{0,60}(?:답변|요청|원한|원하|역할)/
 );
 
 const HANGUL_SENTENCE = /[가-힣][.?]$/;
@@ -39,19 +43,22 @@ const FIRST_SENTENCE = /^[^.?!]*.?/;
 
 /** For each line, whether the model is talking to itself in it. */
 export function findThoughts(lines: string[], inCourt?: RegExp): boolean[] {
-  const hasSign = (line: string): boolean =>
-    TASK_TALK.test(line) ||
-    (MUSING.test(line) && !inCourt?.test(FIRST_SENTENCE.exec(line)?.[0] ?? ''));
+  const opens = lines.map((line) => Boolean(inCourt?.test(FIRST_SENTENCE.exec(line)?.[0] ?? '')));
+  const hasSign = lines.map(
+    (line, index) =>
+      TASK_TALK.test(line) ||
+      (!opens[index] && (MUSING.test(line) || (!opens[0] && THIRD_PERSON.test(line))))
+  );
   // Models think in English whatever language they answer in.
   const answersInKorean = lines.some(
-    (line) => HANGUL_SENTENCE.test(line) && !ENGLISH_PHRASE.test(line) && !hasSign(line)
+    (line, index) => HANGUL_SENTENCE.test(line) && !ENGLISH_PHRASE.test(line) && !hasSign[index]
   );
   // After a decision this heads the court's reasons, but not at the very start.
   let isThinking = /^(?:reasoning|추론) *:/i.test(lines[0] ?? '');
   return lines.map((line, index) => {
     // A thought runs to the end of its paragraph, and through a list that it leads into.
     isThinking &&= lines[index - 1] !== '' || BLANK_OR_LISTED.test(line);
-    isThinking ||= hasSign(line) || (answersInKorean && ENGLISH_PHRASE.test(line));
+    isThinking ||= hasSign[index] || (answersInKorean && ENGLISH_PHRASE.test(line));
     return isThinking;
   });
 }

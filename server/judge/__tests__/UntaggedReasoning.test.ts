@@ -92,9 +92,12 @@ it.each(THOUGHTS)('takes the answer that is labelled after %j', (thought) => {
   expect(readVerdict(`${thought}\nVerdict: ${DECISION}`).verdict).toBe(`Verdict: ${DECISION}`);
 });
 
-it('keeps a plain verdict that speaks of the learner', () => {
-  const verdict = 'Not guilty. The learner argued well.';
-  expect(readVerdict(verdict)).toEqual({ verdict, scores: null });
+it.each([
+  ['', 'Not guilty. The learner argued well.'],
+  ['', 'Verdict: Not Guilty\n\nThe learner’s defense argues that the case rests on hearsay.'],
+  ['<think>\n\n</think>\n', `The learner argues that the case rests on hearsay.\n\n${DECISION}`],
+])('keeps a plain verdict that speaks of the learner: %j%j', (reasoning, verdict) => {
+  expect(readVerdict(reasoning + verdict)).toEqual({ verdict, scores: null });
 });
 
 it('does not take a draft in another field for the answer', () => {
