@@ -10,7 +10,7 @@ const QUOTATION = /"[^"]*"|“[^“”]*”/g;
 
 /** The model's own mark that its answer starts here. */
 const LABEL =
-  /^ *(?:(?:final )?(?:answer|response|statement|output)|judge|재판장(?: 발언)?|(?:최종 ?)?답변) *:|^(?= *(?:(?:final )?verdict|판결|주문|선고) *(?::|$))/gim;
+  /^ *(?:(?:final )?(?:answer|response|statement|output|solution(?: section)?)|judge|재판장(?: 발언)?|(?:최종 ?)?답변) *:|^(?= *(?:(?:final )?verdict|판결|주문|선고) *(?::|$))/gim;
 
 /** How a line shows that it is said in court. */
 interface Voice {
@@ -44,11 +44,11 @@ export const VERDICT_VOICE: Voice = {
 
 /** Scores that were not given as JSON are not trusted, so the learner is not shown them. */
 const SCORE = anyOf(
-  /\b(?:facts|law|precedent(?: use)?|persuasi\w+|score)(?: (?:is|gets|stays|about|under)){0,2}[ :(|=–-]{1,4}\d{1,3} ?(?:$|[/)|]|[.,;](?!\d)|[–—-] |points|out of)/,
+  /\b(?:facts|law|precedent(?: use)?|persuasi\w+|score)(?: (?:is|gets|stays|about|under)){0,2}[ :(|=–-]{1,4}\d{1,3} ?(?:$|[/()|]|[.,;](?!\d)|[–—-] |points|out of)/,
   /(?:사실(?: ?관계| 활용)?|법리|법률|판례(?: 활용)?|설득력?|총점|점수)[은는]?[ :(|]{1,4}\d{1,3} ?(?:점|\/ ?(?:25|100)|\||$)/
 );
 const SCORE_HEADING =
-  /^\|(?:[-:| ]+$|.*(?:score|점수))|^[^\p{L}]*(?:scores?|total|점수|채점)[^\p{L}]*$/iu;
+  /^\|(?:[-:| ]+$|.*(?:score|점수))|^[^\p{L}]*(?:scores?(?: breakdown)?|total|점수|채점)[^\p{L}]*$/iu;
 const SENTENCE_BREAK = /(?<=\D[.?!] )/;
 
 function withoutScores(line: string): string[] {
@@ -75,9 +75,9 @@ function inCourt(lines: Line[], { opening, closing }: Voice): Line[] | null {
   return first < 0 ? null : lines.slice(first, last + 1);
 }
 
-function spokenLines(lines: Line[], voice: Voice): Line[] {
+function spokenLines(lines: Line[], voice: Voice, followsReasoning: boolean): Line[] {
   const ownWords = lines.map(({ own }) => own);
-  const thoughts = findThoughts(ownWords, anyOf(voice.opening, VOCATIVE));
+  const thoughts = findThoughts(ownWords, anyOf(voice.opening, VOCATIVE), followsReasoning);
   if (!thoughts.includes(true)) {
     // An English verdict may name counsel only after a decision whose wording is unknown here.
     const hasStart = ownWords.some((line) => voice.opening.test(line) || FORMAL_KOREAN.test(line));
@@ -92,16 +92,13 @@ function spokenLines(lines: Line[], voice: Voice): Line[] {
   return inCourt(lines.slice(thoughts.lastIndexOf(true) + 1), voice) ?? [];
 }
 
-/** A model that has done its thinking elsewhere is speaking from its first line on. */
-const AFTER_REASONING: Voice = { opening: /^/, closing: /./ };
-
 /** The part of the prose that is said in court, or nothing. */
 export function spokenPart({ prose, followsReasoning }: ModelOutput, voice: Voice): string {
   const lines = (withoutDebris(prose).split(LABEL).at(-1) ?? '')
     .trim()
     .split('\n')
     .map((text) => ({ text, own: text.replace(QUOTATION, '').trim() }));
-  return spokenLines(lines, followsReasoning ? AFTER_REASONING : voice)
+  return spokenLines(lines, voice, followsReasoning)
     .flatMap(({ text }, index) => (index === 0 ? text : withoutScores(text)))
     .join('\n');
 }

@@ -4,7 +4,7 @@ import { anyOf } from './Patterns';
 
 /** Talk about the task, which a judge in a hearing has no use for. */
 const TASK_TALK = anyOf(
-  /^[ ([]*(?:thinking|thoughts?|plan|draft|scratchpad|생각|초안|속마음|속으로|내부 ?[가-힣]+) *(?:[:\]…]|\.\.|$)/,
+  /^[ ([]*(?:thinking|thought(?:s| section)?|plan|draft|scratchpad|생각|초안|속마음|속으로|내부 ?[가-힣]+) *(?:[:\]…]|\.\.|$)/,
   /\b(?:thinking|thought) process\s*:|\bmy thought process|\bno,? wait\b|\bchain[ -]of[ -]thought|\bnote to self|\b(?:self|double)-check/,
   /\b(?:my|private|internal) (?:reasoning|notes?|thoughts?|monologue)\s*[:\]]|^[ ([]*(?:analysis|분석) *[:\]] *\S/,
   /^(?:okay|ok|alright|hmm+), (?:so|let|i|we|they)\b|\bwait, (?:no|but|maybe|actually|that|this)\b/,
@@ -30,7 +30,7 @@ const MUSING = anyOf(
   /^\W{0,2}(?:음|흠|아|좋아|잠깐)[,.…]|(?:것 같다|하면 된다|겠다|[하주두가내]자)\./
 );
 
-/** No sign in prose that starts in court: small models call counsel this in their verdicts. */
+/** No sign once the answer has begun: small models call counsel this in their verdicts. */
 const THIRD_PERSON = anyOf(
   /\blearner(?:['’]s|[:,])? \w|\bthe user\b(?! of)/,
   /학습자|사용자[가는의] [^.]{0,60}(?:답변|요청|원한|원하|역할)/
@@ -42,12 +42,17 @@ const BLANK_OR_LISTED = /^(?:$|[-*•] |\d+\. )/;
 const FIRST_SENTENCE = /^[^.?!]*.?/;
 
 /** For each line, whether the model is talking to itself in it. */
-export function findThoughts(lines: string[], inCourt?: RegExp): boolean[] {
+export function findThoughts(
+  lines: string[],
+  inCourt?: RegExp,
+  followsReasoning = false
+): boolean[] {
   const opens = lines.map((line) => Boolean(inCourt?.test(FIRST_SENTENCE.exec(line)?.[0] ?? '')));
+  const isAnswer = followsReasoning || opens[0];
   const hasSign = lines.map(
     (line, index) =>
       TASK_TALK.test(line) ||
-      (!opens[index] && (MUSING.test(line) || (!opens[0] && THIRD_PERSON.test(line))))
+      (!opens[index] && (MUSING.test(line) || (!isAnswer && THIRD_PERSON.test(line))))
   );
   // Models think in English whatever language they answer in.
   const answersInKorean = lines.some(

@@ -76,6 +76,7 @@ it.each([
 it.each([
   'Middling advocacy, so law stays under 12.',
   '**Scores:**\n- Facts: 30\n- Law: 18/25\n- Precedent (15): thin.',
+  'Score breakdown:\n- facts: 20 (tied to every issue).',
   '| Criterion | Score |\n|---|---|\n| Facts | 20 |',
   '점수\n사실 활용: 19점\n설득력 17/25',
 ])('leaves the untrusted scores out of a plain verdict: %j', (scoring) => {
@@ -95,9 +96,14 @@ it.each(THOUGHTS)('takes the answer that is labelled after %j', (thought) => {
 it.each([
   ['', 'Not guilty. The learner argued well.'],
   ['', 'Verdict: Not Guilty\n\nThe learner’s defense argues that the case rests on hearsay.'],
-  ['<think>\n\n</think>\n', `The learner argues that the case rests on hearsay.\n\n${DECISION}`],
+  ['<think>\n\n</think>\n', `The learner argues that it is hearsay. ${DECISION}`],
 ])('keeps a plain verdict that speaks of the learner: %j%j', (reasoning, verdict) => {
   expect(readVerdict(reasoning + verdict)).toEqual({ verdict, scores: null });
+});
+
+it('drops thinking that goes on after its closing tag', () => {
+  const output = `<think>Weigh it.</think>\n**Thought section:**\nHe is guilty.\n\n**Solution section:**\n${DECISION}`;
+  expect(readVerdict(output)).toEqual({ verdict: DECISION, scores: null });
 });
 
 it('does not take a draft in another field for the answer', () => {
