@@ -22,7 +22,7 @@ const SPOKEN_STRING = new RegExp(
 );
 /** A key, a brace or a comment that damage has left among the words. */
 const DEBRIS = anyOf(
-  /["”']?[\w-]{1,40}["”']:? ["{[]|"[\w-]{1,40}"?: ?["{[]|[{,] ?\w{1,40}: [{[]/,
+  /["”']?[\w-]{1,40}(?:["”]:?|':) ["{[]|"[\w-]{1,40}"?: ?["{[]|[{,] ?\w{1,40}: [{[]/,
   /[",] "\w{1,40}":|",? "\w{1,40} "|"\}|\/\/ |\/\*/
 );
 const ESCAPE = /\\(?:u[\da-f]{4}|[^])/gi;
@@ -80,11 +80,8 @@ function repair(source: string): unknown {
   );
   const read = (json: string): unknown =>
     JSON.parse(json, (_, value) => (typeof value === 'string' ? withoutDebris(value) : value));
-  return Object.assign(
-    {},
-    attempt(() => read(jsonrepair(mended))),
-    spoken
-  );
+  const repaired = attempt(() => read(jsonrepair(mended)));
+  return Object.assign({}, repaired, spoken);
 }
 
 /** Repair comes second, since it refuses valid JSON whose last string has an unmatched bracket. */

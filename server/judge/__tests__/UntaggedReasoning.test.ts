@@ -66,6 +66,7 @@ it.each([
   'Please be seated, counsel.\n\nNothing shows that he saw her.\n\nI find the accused not guilty.',
   `${DECISION} On the facts of unit 302, Civil Law Article 750, and no other, applies.`,
   '판결\n피고인은 무죄입니다. 사실관계를 보면 3/15 송금이 있었고, 가져간 사실이 있는 그림 3점은 본인 것입니다.',
+  `${DECISION} The parents' "warning" was fair comment.`,
   '피고인은 약속대로 세금을 냈습니다.\n\n따라서 피고인은 무죄입니다.',
   'The court rules on each sum.\n| ₩5,400,000 | Proved |\n| ₩1,800,000 | Not proved |',
   `${DECISION}\n\nThe law requires 30 days’ notice, and the facts show 12 calls.`,
