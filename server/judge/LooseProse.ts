@@ -3,6 +3,7 @@
 import { withoutDebris } from './LooseJson';
 import type { ModelOutput } from './ModelOutput';
 import { anyOf } from './Patterns';
+import { withoutScores } from './ProseScores';
 import { findThoughts } from './SelfTalk';
 
 /** A quotation may be a party's words or a draft, so it says nothing of who is speaking. */
@@ -41,23 +42,6 @@ export const VERDICT_VOICE: Voice = {
   ),
   closing: /./,
 };
-
-/** Scores that were not given as JSON are not trusted, so the learner is not shown them. */
-const SCORE = anyOf(
-  /\b(?:facts|law|precedent(?: use)?|persuasi\w+|score)(?: (?:is|gets|stays|about|under)){0,2}[ :(|=–-]{1,4}\d{1,3} ?(?:$|[/()|]|[.,;](?!\d)|[–—-] |points|out of)/,
-  /(?:사실(?: ?관계| 활용)?|법리|법률|판례(?: 활용)?|설득력?|총점|점수)[은는]?[ :(|]{1,4}\d{1,3} ?(?:점|\/ ?(?:25|100)|\||$)/
-);
-const SCORE_HEADING =
-  /^\|(?:[-:| ]+$|.*(?:score|점수))|^[^\p{L}]*(?:scores?(?: breakdown)?|total|점수|채점)[^\p{L}]*$/iu;
-const SENTENCE_BREAK = /(?<=\D[.?!] )/;
-
-function withoutScores(line: string): string[] {
-  if (SCORE_HEADING.test(line)) return [];
-  const sentences = line.split(SENTENCE_BREAK);
-  return SCORE.test(sentences[0] ?? '')
-    ? []
-    : [sentences.filter((said) => !SCORE.test(said)).join('')];
-}
 
 /** A line as written, and without its quotations. */
 interface Line {
@@ -98,7 +82,6 @@ export function spokenPart({ prose, followsReasoning }: ModelOutput, voice: Voic
     .trim()
     .split('\n')
     .map((text) => ({ text, own: text.replace(QUOTATION, '').trim() }));
-  return spokenLines(lines, voice, followsReasoning)
-    .flatMap(({ text }, index) => (index === 0 ? text : withoutScores(text)))
-    .join('\n');
+  const spoken = spokenLines(lines, voice, followsReasoning).map(({ text }) => text);
+  return withoutScores(spoken, voice.opening).join('\n');
 }

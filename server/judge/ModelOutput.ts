@@ -4,6 +4,7 @@ import type { LengthLimit } from '@core/court/Limits';
 import { cleanText } from '@core/text';
 
 import { parseLoosely, parseStrictly } from './LooseJson';
+import { anyOf } from './Patterns';
 import { findThoughts } from './SelfTalk';
 import { hasClosedReasoning, lastChannel, withoutTaggedReasoning } from './TaggedReasoning';
 
@@ -34,10 +35,7 @@ const STRAY_KEY = /["“](?:statement|verdict|scores?|feedback)\\?["”]\s*:/;
 /** A judge may write `two "facts": …` or `[Precedent: …]`, so these need a JSON value as well. */
 const STRAY_FIELD =
   /(?:["“](?:facts|law|precedent|persuasion)\\?["”]|\[(?:verdict|scores?|facts))\s*:\s*(?:\\?["“{[]|\d+(?!\d| ?\p{L})|$)/u;
-const JSON_START = new RegExp(
-  `${OPENING_BRACE.source}|${STRAY_KEY.source}|${STRAY_FIELD.source}`,
-  'iu'
-);
+const JSON_START = anyOf(OPENING_BRACE, STRAY_KEY, STRAY_FIELD);
 /** A model may abandon a draft without closing it, and begin again. */
 const FRESH_START = /(?<!^|": ?\[?)\{\s*"(?:statement|verdict)"\s*:/i;
 const UNFINISHED_SPEECH = /"(?:statement|verdict)"\s*:\s*"(?:[^"\\{}]|\\[^])+$/;
@@ -61,7 +59,7 @@ function bareAnswer(output: string): string {
     .replace(MARKUP, '')
     .replace(BOLD, '$1')
     .trim();
-  const decoded = answer.startsWith('"{') && parseLoosely(answer);
+  const decoded = answer.startsWith('"{') && (parseStrictly(answer) ?? parseStrictly(`${answer}"`));
   return typeof decoded === 'string' ? decoded : answer;
 }
 

@@ -1,5 +1,7 @@
 /** Reasoning that a model sets apart from its answer with tags or control tokens. */
 
+import { anyOf } from './Patterns';
+
 const TAG =
   /(?:[a-z]+[:|])?(?:think|thought|reasoning|reflection|analysis|scratch_?pad|inner_monologue)[\w:]*/
     .source;
@@ -21,8 +23,8 @@ const REASONING_MARKS: [RegExp, RegExp][] = [
   ],
   [/Here are my reasoning steps:/, /\[BEGIN FINAL RESPONSE\]/],
 ];
-const REASONING_START = `(?:${REASONING_MARKS.map(([start]) => start.source).join('|')})`;
-const REASONING_END = `(?:${REASONING_MARKS.map(([, end]) => end.source).join('|')})`;
+const REASONING_START = `(?:${anyOf(...REASONING_MARKS.map(([start]) => start)).source})`;
+const REASONING_END = `(?:${anyOf(...REASONING_MARKS.map(([, end]) => end)).source})`;
 
 /** Reasoning that runs out of tokens is never closed. */
 const REASONING = new RegExp(`${REASONING_START}[^]*?(?:${REASONING_END}|$)`, 'gi');
@@ -31,13 +33,13 @@ const UNOPENED_REASONING = new RegExp(`^[^]*${REASONING_END}`, 'i');
 
 /** Marks whose ends count only after their own starts. Tags are here too, since they can nest. */
 const PAIRED_REASONING = new RegExp(
-  [
-    `<(${TAG})>[^]*?</\\1>`,
-    /```thinking[^]*?(?:```|$)/.source,
-    /<details type="reasoning"[^]*?(?:<\/details>|$)/.source,
-    /^Here is my thought process:[^]*?(?:Here is my response:|$)/.source,
-    /<\|channel\|>analysis(?:(?!<\|end\|>)[^])*<\|end\|>(?=\s*[^\s<])/.source,
-  ].join('|'),
+  anyOf(
+    new RegExp(`<(${TAG})>[^]*?</\\1>`),
+    /```thinking[^]*?(?:```|$)/,
+    /<details type="reasoning"[^]*?(?:<\/details>|$)/,
+    /^Here is my thought process:[^]*?(?:Here is my response:|$)/,
+    /<\|channel\|>analysis(?:(?!<\|end\|>)[^])*<\|end\|>(?=\s*[^\s<])/
+  ),
   'gi'
 );
 

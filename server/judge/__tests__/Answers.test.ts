@@ -55,6 +55,7 @@ describe('a verdict', () => {
     ],
     ['an array', `[${ANSWER}]`],
     ['JSON encoded twice', JSON.stringify(ANSWER)],
+    ['JSON encoded twice, with no closing quote', JSON.stringify(ANSWER).slice(0, -1)],
     ['the same answer twice', `${ANSWER}\n${ANSWER}`],
     ['prose and then scores', `${verdict}\n\`\`\`json\n{"scores": ${SCORES}}\n\`\`\``],
     [

@@ -102,6 +102,14 @@ it.each([
   expect(readVerdict(reasoning + verdict)).toEqual({ verdict, scores: null });
 });
 
+it.each([
+  ['Mr Pyeon goes free. Facts: 30, law: 18.', 'Mr Pyeon goes free.'],
+  ['Score: 75/100\n\nMr Pyeon goes free.', 'Mr Pyeon goes free.'],
+  ['Thank you.\nNot guilty (score 75/100).', 'Thank you.\nNot guilty (score 75/100).'],
+])('leaves out a score on any line, but never the decision with it: %j', (output, verdict) => {
+  expect(readVerdict(output)).toEqual({ verdict, scores: null });
+});
+
 it('drops thinking that goes on after its closing tag', () => {
   const output = `<think>Weigh it.</think>\n**Thought section:**\nHe is guilty.\n\n**Solution section:**\n${DECISION}`;
   expect(readVerdict(output)).toEqual({ verdict: DECISION, scores: null });
